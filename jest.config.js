@@ -1,0 +1,32 @@
+const sharedConfig = {
+  moduleNameMapper: {'^@/(.*)$': '<rootDir>/src/$1'},
+  modulePathIgnorePatterns: ['<rootDir>/(server|bench|\\.local)/'],
+};
+
+// `*.test.ts` runs in plain Node. `*.test.tsx` and the native adapters run under React Native's preset.
+module.exports = {
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/(src|dev|scripts)/**/*.test.ts'],
+      testPathIgnorePatterns: ['/platform/native/'],
+      transformIgnorePatterns: [
+        '/node_modules/(?!(uuid|p-limit|yocto-queue)/)',
+      ],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'react-native',
+      preset: '@react-native/jest-preset',
+      testMatch: [
+        '<rootDir>/src/**/*.test.tsx',
+        '<rootDir>/src/shared/platform/native/**/*.test.ts',
+      ],
+      transformIgnorePatterns: [
+        '/node_modules/(?!(@?react-native|@react-navigation|@gorhom|@gluestack-ui|@shopify|uuid|p-limit|yocto-queue))',
+      ],
+    },
+  ],
+};
