@@ -1,0 +1,14 @@
+import type {Unsubscribe} from '@/shared/platform';
+
+export function createEmitter<Value = void>() {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    subscribe(listener: (value: Value) => void): Unsubscribe {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit(value: Value) {
+      [...listeners].forEach(listener => listener(value));
+    },
+  };
+}
