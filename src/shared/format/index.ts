@@ -1,0 +1,3 @@
+export * from './createFormatter';
+export * from './joinDetails';
+export * from './useFormatter';

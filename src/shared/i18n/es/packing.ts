@@ -1,0 +1,3 @@
+import type {packing as english} from '../en/packing';
+
+export const packing: typeof english = {};

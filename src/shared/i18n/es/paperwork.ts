@@ -1,0 +1,3 @@
+import type {paperwork as english} from '../en/paperwork';
+
+export const paperwork: typeof english = {};

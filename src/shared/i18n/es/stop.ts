@@ -1,0 +1,3 @@
+import type {stop as english} from '../en/stop';
+
+export const stop: typeof english = {};

@@ -1,0 +1,3 @@
+import type {stopFlow as english} from '../en/stopFlow';
+
+export const stopFlow: typeof english = {};

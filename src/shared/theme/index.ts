@@ -1,0 +1,3 @@
+export * from './createStyles';
+export * from './ThemeProvider';
+export * from './tokens';

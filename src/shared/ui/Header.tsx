@@ -1,0 +1,86 @@
+import type {PropsWithChildren, ReactNode} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTranslation} from '@/shared/i18n';
+import {createStyles, spacing, touchTarget} from '@/shared/theme';
+import {IconButton} from './IconButton';
+import {Text} from './Text';
+
+// The header does not scroll, so its text grows less than the content's.
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
+interface HeaderProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  /** Adds the back button. A header without it has a tab's large title. */
+  onBack?(): void;
+  /** Icon buttons in the color `onHeader`. */
+  actions?: ReactNode;
+}
+
+export function Header({
+  title,
+  subtitle,
+  onBack,
+  actions,
+  children,
+}: HeaderProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.header, {paddingTop: insets.top + spacing.sm}]}>
+      <View style={styles.titleRow}>
+        {onBack && (
+          <View style={styles.back}>
+            <IconButton
+              icon="arrow-left"
+              label={t('back')}
+              color="onHeader"
+              onPress={onBack}
+            />
+          </View>
+        )}
+        <View style={styles.titles}>
+          <Text
+            role="heading"
+            variant={onBack ? 'heading' : 'title'}
+            color="onHeader"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text
+              variant={onBack ? 'detail' : 'body'}
+              color="onHeader"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {actions && <View style={styles.actions}>{actions}</View>}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  header: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+    backgroundColor: colors.header,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: touchTarget.minimum,
+  },
+  back: {marginLeft: -spacing.md},
+  titles: {flex: 1},
+  actions: {flexDirection: 'row', marginRight: -spacing.sm},
+}));

@@ -1,0 +1,105 @@
+import {useWindowDimensions, View} from 'react-native';
+import {joinDetails} from '@/shared/format';
+import {useTranslation} from '@/shared/i18n';
+import {createStyles, fonts, radii, spacing, touchTarget} from '@/shared/theme';
+import {MAX_HEADER_FONT_SCALE} from './Header';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+// An upper estimate for the caption font, to decide without a layout pass whether all labels fit.
+const CHARACTER_WIDTH = 6.4;
+
+interface StepIndicatorProps {
+  labels: string[];
+  currentIndex: number;
+  /** Steps up to this index can be opened. */
+  reachedIndex: number;
+  onSelect(index: number): void;
+}
+
+/** A `Header` child. Where the labels do not fit, it names only the current step. */
+export function StepIndicator({
+  labels,
+  currentIndex,
+  reachedIndex,
+  onSelect,
+}: StepIndicatorProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {width, fontScale} = useWindowDimensions();
+  const requiredWidth =
+    labels.join('').length * CHARACTER_WIDTH * fontScale +
+    labels.length * spacing.sm;
+  const showsLabels = requiredWidth <= width - 2 * spacing.lg;
+
+  return (
+    <View style={styles.indicator}>
+      <View role="tablist" style={styles.steps}>
+        {labels.map((label, index) => (
+          <Touchable
+            key={label}
+            role="tab"
+            aria-label={label}
+            aria-selected={index === currentIndex}
+            disabled={index > reachedIndex}
+            onPress={() => onSelect(index)}
+            style={styles.step}>
+            <View
+              style={[styles.bar, index <= reachedIndex && styles.reachedBar]}
+            />
+            {showsLabels && (
+              <Text
+                variant="caption"
+                color="onHeader"
+                style={index === currentIndex && styles.currentLabel}>
+                {label}
+              </Text>
+            )}
+          </Touchable>
+        ))}
+      </View>
+      {!showsLabels && (
+        <View style={styles.summary}>
+          <Text
+            variant="label"
+            color="onHeader"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            {joinDetails(
+              labels[currentIndex],
+              t('stepPosition', {
+                position: currentIndex + 1,
+                total: labels.length,
+              }),
+            )}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  indicator: {marginTop: -spacing.sm, marginBottom: -spacing.md},
+  steps: {flexDirection: 'row', gap: spacing.xs},
+  step: {
+    flexGrow: 1,
+    gap: 6,
+    minHeight: touchTarget.minimum,
+    paddingTop: spacing.md,
+  },
+  bar: {
+    height: 4,
+    borderRadius: radii.pill,
+    backgroundColor: colors.headerControl,
+  },
+  reachedBar: {backgroundColor: colors.onHeader},
+  currentLabel: {fontFamily: fonts.bold},
+  summary: {
+    position: 'absolute',
+    top: spacing.xl,
+    left: 0,
+    right: 0,
+    pointerEvents: 'none',
+  },
+}));
