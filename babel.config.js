@@ -4,4 +4,8 @@ module.exports = {
     ['module-resolver', {alias: {'@': './src'}}],
     'react-native-worklets/plugin',
   ],
+  env: {
+    // Metro implements `import()` itself; Jest's CommonJS runtime does not.
+    test: {plugins: ['@babel/plugin-transform-dynamic-import']},
+  },
 };
