@@ -1,7 +1,11 @@
 import {useState} from 'react';
 import {MAX_NOTE_LENGTH, MIN_REASON_LENGTH} from '@/shared/api/limits';
 import {useTranslation} from '@/shared/i18n';
-import {composeReason, validateReason} from '@/shared/lib/reason';
+import {
+  countCodePoints,
+  isValidReason,
+  normalizeUserText,
+} from '@/shared/lib/userText';
 import {Chip, ChipGroup} from './Chip';
 import {ConfirmSheet, type ConfirmSheetProps} from './ConfirmSheet';
 import {Text} from './Text';
@@ -26,13 +30,17 @@ export function ReasonSheet({
   const {t} = useTranslation();
   const [selectedPreset, setSelectedPreset] = useState<string | null>(null);
   const [details, setDetails] = useState('');
-  const reason = composeReason(selectedPreset, details);
-  const validationError = validateReason(reason);
+  const reason = [selectedPreset, normalizeUserText(details)]
+    .filter(Boolean)
+    .join(': ');
+  const isValid = isValidReason(reason);
+  const errorKey =
+    countCodePoints(reason) > MAX_NOTE_LENGTH ? 'tooLong' : 'required';
 
   return (
     <ConfirmSheet
       {...sheetProps}
-      isConfirmDisabled={validationError !== null}
+      isConfirmDisabled={!isValid}
       onConfirm={() => onConfirm(reason)}>
       {children}
       <ChipGroup label={sheetProps.title}>
@@ -54,9 +62,9 @@ export function ReasonSheet({
         onChangeText={setDetails}
         returnKeyType="done"
       />
-      {validationError && (
+      {!isValid && (
         <Text variant="detail" color="textSecondary">
-          {t(`reason.${validationError}`, {
+          {t(`reason.${errorKey}`, {
             minimum: MIN_REASON_LENGTH,
             maximum: MAX_NOTE_LENGTH,
           })}

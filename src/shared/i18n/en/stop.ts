@@ -1,1 +1,35 @@
-export const stop = {};
+export const stop = {
+  kind: {pickup: 'Pickup', delivery: 'Delivery'},
+  status: {
+    pending: 'Pending',
+    next: 'Next',
+    held: 'Held',
+    arrived: 'Arrived',
+    completed: 'Completed',
+    partial: 'Partial',
+    refused: 'Refused',
+  },
+  number: 'Stop {{seq}}',
+  locked: 'Locked',
+  hold: {
+    waiting: 'Waiting for pickup #{{seq}}',
+    waitingElsewhere: 'Waiting for pickup #{{seq}} on {{workOrder}}',
+    refused: 'Pickup refused – contact dispatch',
+    removed: 'Pickup removed – contact dispatch',
+  },
+  window: {
+    from: 'From {{time}}',
+    until: 'By {{time}}',
+    upcoming: 'Window opens in {{duration}}',
+    open: 'Window closes in {{duration}}',
+    closing: 'Window closes in {{duration}}',
+    missed: 'Window missed by {{duration}}',
+    minutes: '{{minutes}} min',
+    hours: '{{hours}} h {{minutes}} min',
+  },
+  navigate: 'Navigate',
+  navigateFailed: 'No maps app could open this address.',
+  call: 'Call',
+  callDispatch: 'Call dispatch',
+  callFailed: "Couldn't start a call. The number is {{phoneNumber}}.",
+};
