@@ -1,0 +1,17 @@
+<?xml version="1.0" encoding="utf-8"?>
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="108dp"
+    android:height="108dp"
+    android:viewportWidth="108"
+    android:viewportHeight="108">
+    <group
+        android:scaleX="2.25"
+        android:scaleY="2.25"
+        android:translateX="27"
+        android:translateY="28">
+        <path
+            android:fillColor="#FFFFFF"
+            android:fillType="evenOdd"
+            android:pathData="M12,2.02Q13.88,2.02 15.49,2.95Q17.11,3.89 18.05,5.51Q18.98,7.12 18.98,9Q18.98,11.34 17.2,14.72Q15.89,17.11 13.83,19.78Q12.8,21.14 12,21.98L10.92,20.72Q9.61,19.08 8.48,17.48Q6.98,15.19 6.09,13.27Q5.02,10.83 5.02,8.98Q5.02,7.12 5.95,5.51Q6.89,3.89 8.51,2.95Q10.12,2.02 12,2.02ZM10.45,14.02L17.02,7.41L15.61,6L10.45,11.2L8.39,9.09L6.98,10.5Z" />
+    </group>
+</vector>
