@@ -1,1 +1,6 @@
-export const settings = {};
+export const settings = {
+  trackingNotification: {
+    title: 'Run in progress',
+    description: 'Runsheet is sharing your location with dispatch.',
+  },
+};

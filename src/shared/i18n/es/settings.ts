@@ -1,3 +1,8 @@
 import type {settings as english} from '../en/settings';
 
-export const settings: typeof english = {};
+export const settings: typeof english = {
+  trackingNotification: {
+    title: 'Recorrido en curso',
+    description: 'Runsheet comparte tu ubicación con despacho.',
+  },
+};
