@@ -1,0 +1,37 @@
+use std::time::Duration;
+
+use anyhow::{Context, Result};
+use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
+use sqlx::{Connection, PgConnection, PgPool};
+
+/// How long a request waits for a connection before it is answered with 503.
+const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(3);
+/// A connection that was used more recently than this is reused without a ping's round trip.
+const PING_AFTER_IDLE: Duration = Duration::from_secs(1);
+
+/// Applies pending migrations and returns the connection pool.
+pub async fn connect_and_migrate(options: PgConnectOptions, pool_size: u32) -> Result<PgPool> {
+    // A pool would retry, then report a timeout in place of the cause.
+    let mut connection = PgConnection::connect_with(&options)
+        .await
+        .context("cannot connect to DATABASE_URL")?;
+    sqlx::migrate!()
+        .run(&mut connection)
+        .await
+        .context("cannot migrate DATABASE_URL")?;
+    connection.close().await?;
+
+    Ok(PgPoolOptions::new()
+        .max_connections(pool_size)
+        .acquire_timeout(ACQUIRE_TIMEOUT)
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for > PING_AFTER_IDLE {
+                    connection.ping().await?;
+                }
+                Ok(true)
+            })
+        })
+        .connect_lazy_with(options))
+}

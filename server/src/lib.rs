@@ -1,0 +1,19 @@
+//! The HTTP and WebSocket API of the Runsheet driver app.
+
+pub mod admin;
+pub mod auth;
+pub mod cli;
+pub mod config;
+pub mod database;
+pub mod error;
+pub mod extract;
+pub mod health;
+pub mod limits;
+pub mod openapi;
+pub mod organizations;
+pub mod pagination;
+pub mod routes;
+pub mod startup;
+pub mod telemetry;
+pub mod tls;
+pub mod validation;

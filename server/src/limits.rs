@@ -1,0 +1,20 @@
+//! Input limits. A `_LENGTH` counts Unicode code points.
+
+const MIB: usize = 1024 * 1024;
+
+pub const MAX_JSON_BODY_BYTES: usize = 64 * 1024;
+pub const MAX_OUTBOX_BODY_BYTES: usize = 2 * MIB;
+pub const MAX_OUTBOX_ITEMS: usize = 500;
+pub const MAX_PING_BODY_BYTES: usize = MIB;
+pub const MAX_PINGS: usize = 1_000;
+pub const MAX_FILE_BYTES: usize = 25 * MIB;
+pub const MAX_DOCUMENT_PAGES: usize = 30;
+pub const MAX_CODE_LENGTH: usize = 512;
+pub const MAX_NOTE_LENGTH: usize = 2_000;
+pub const MAX_NAME_LENGTH: usize = 200;
+pub const MAX_MANIFEST_STOPS: usize = 5_000;
+pub const MAX_MANIFEST_PIECES: usize = 50_000;
+pub const MIN_PASSWORD_LENGTH: usize = 8;
+pub const MAX_PASSWORD_LENGTH: usize = 256;
+pub const DEFAULT_PAGE_SIZE: u32 = 100;
+pub const MAX_PAGE_SIZE: u32 = 1_000;

@@ -1,0 +1,106 @@
+use std::time::Duration;
+
+use actix_cors::Cors;
+use actix_web::http::header;
+use actix_web::middleware::{Compress, DefaultHeaders, from_fn};
+use actix_web::{App, HttpResponse, HttpServer, web};
+use anyhow::{Context, Result};
+use tokio::signal::unix::{SignalKind, signal};
+use tokio_util::sync::CancellationToken;
+use utoipa_actix_web::AppExt;
+
+use crate::auth::{PasswordHasher, TokenCodec};
+use crate::config::Config;
+use crate::error::{ApiError, ApiResult};
+use crate::{database, extract, routes, telemetry};
+
+const SHUTDOWN_TIMEOUT_SECONDS: u64 = 30;
+/// Covers the TLS handshake and the request head, which are slow on a weak mobile signal.
+const CLIENT_TIMEOUT: Duration = Duration::from_secs(20);
+const CORS_MAX_AGE_SECONDS: usize = 3600;
+
+/// Serves until SIGINT or SIGTERM, then lets the requests in progress finish.
+pub async fn serve(config: Config) -> Result<()> {
+    let pool = database::connect_and_migrate(config.database, config.database_pool_size).await?;
+    let shutdown = listen_for_shutdown()?;
+
+    let pool = web::Data::new(pool);
+    let token_codec = web::Data::new(TokenCodec::new(&config.jwt_secret)?);
+    let password_hasher = web::Data::new(PasswordHasher::new()?);
+
+    let server = HttpServer::new(move || {
+        App::new()
+            .app_data(pool.clone())
+            .app_data(token_codec.clone())
+            .app_data(password_hasher.clone())
+            .app_data(extract::create_query_config())
+            .app_data(extract::create_path_config())
+            .into_utoipa_app()
+            .configure(routes::configure_routes)
+            .into_app()
+            .default_service(web::to(reject_unknown_route))
+            .wrap(from_fn(telemetry::log_request))
+            .wrap(Compress::default())
+            .wrap(create_default_headers())
+            .wrap(create_cors(&config.cors_allowed_origins))
+    })
+    .tcp_nodelay(true)
+    .client_request_timeout(CLIENT_TIMEOUT)
+    .tls_handshake_timeout(CLIENT_TIMEOUT)
+    .shutdown_signal(shutdown.clone().cancelled_owned())
+    .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS);
+
+    let server = match config.tls {
+        Some(tls_config) => server.bind_rustls_0_23(config.bind_address, tls_config),
+        None => server.bind(config.bind_address),
+    }
+    .with_context(|| format!("cannot listen on BIND_ADDRESS {}", config.bind_address))?;
+    for (address, scheme) in server.addrs_with_scheme() {
+        tracing::info!("listening on {scheme}://{address}");
+    }
+
+    server.run().await?;
+    tracing::info!("stopped");
+    Ok(())
+}
+
+/// Returns a token that SIGINT or SIGTERM cancels.
+fn listen_for_shutdown() -> Result<CancellationToken> {
+    let mut interrupt = signal(SignalKind::interrupt())?;
+    let mut terminate = signal(SignalKind::terminate())?;
+    let shutdown = CancellationToken::new();
+    let trigger = shutdown.clone();
+    tokio::spawn(async move {
+        tokio::select! {
+            _ = interrupt.recv() => {}
+            _ = terminate.recv() => {}
+        }
+        tracing::info!("shutting down");
+        trigger.cancel();
+    });
+    Ok(shutdown)
+}
+
+async fn reject_unknown_route() -> ApiResult<HttpResponse> {
+    Err(ApiError::NotFound("route"))
+}
+
+fn create_default_headers() -> DefaultHeaders {
+    DefaultHeaders::new()
+        .add((header::CACHE_CONTROL, "no-store"))
+        .add((header::X_CONTENT_TYPE_OPTIONS, "nosniff"))
+}
+
+fn create_cors(allowed_origins: &[String]) -> Cors {
+    allowed_origins
+        .iter()
+        .fold(Cors::default(), |cors, origin| cors.allowed_origin(origin))
+        .allow_any_method()
+        .allow_any_header()
+        .expose_headers([
+            header::ETAG,
+            header::CONTENT_DISPOSITION,
+            header::RETRY_AFTER,
+        ])
+        .max_age(CORS_MAX_AGE_SECONDS)
+}

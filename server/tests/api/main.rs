@@ -1,0 +1,9 @@
+//! Drives the server binary over HTTP. Each test has a PostgreSQL database of its own, on the
+//! server that `DATABASE_URL` names.
+
+// Clippy's exemption for tests does not cover their helper functions.
+#![allow(clippy::expect_used, clippy::unwrap_used)]
+
+mod health;
+mod openapi;
+mod support;

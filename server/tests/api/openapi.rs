@@ -1,0 +1,14 @@
+use runsheet_server::openapi::build_document;
+use serde_json::Value;
+
+#[test]
+fn committed_document_matches_the_routes() {
+    let committed: Value = serde_json::from_str(include_str!("../../openapi.json")).unwrap();
+
+    let generated = serde_json::to_value(build_document()).unwrap();
+
+    assert!(
+        committed == generated,
+        "openapi.json is stale: run scripts/generate.sh"
+    );
+}
