@@ -1,4 +1,5 @@
-import {useEffect} from 'react';
+import {useEffect, useSyncExternalStore} from 'react';
+import {AppState} from 'react-native';
 import {useStore} from 'zustand';
 import {createRequiredContext} from '@/shared/lib/createRequiredContext';
 import type {LocationStatus, LocationTracker} from './locationTracker';
@@ -12,8 +13,20 @@ export function useLocation<Value>(
   return useStore(useLocationTracker().statusStore, selector);
 }
 
-/** Keeps a recent fix at hand while the calling screen is mounted. */
+function subscribeToAppState(listener: () => void) {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** Keeps a recent fix at hand while the calling screen is mounted. Only a run may track in the background. */
 export function usePositionWatch(): void {
   const tracker = useLocationTracker();
-  useEffect(() => tracker.holdWatch(), [tracker]);
+  const isInBackground = useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState === 'background',
+  );
+  useEffect(
+    () => (isInBackground ? undefined : tracker.holdWatch()),
+    [tracker, isInBackground],
+  );
 }

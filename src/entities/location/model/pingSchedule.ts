@@ -1,4 +1,4 @@
-import {computeDistanceMeters} from '@/shared/lib/distance';
+import {computeDistanceMeters} from '@/shared/lib/computeDistanceMeters';
 import type {
   Clock,
   Coordinates,

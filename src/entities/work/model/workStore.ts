@@ -103,9 +103,10 @@ export async function openWorkStore({
     commit<Result extends ActionResult>(
       action: Action<Result>,
     ): Promise<Result> {
+      const position = getRecentPosition();
       const context = {
         time: clock.getTime().toISOString(),
-        position: getRecentPosition(),
+        position: position && {lat: position.lat, lng: position.lng},
         createId: () => createUuid(),
       };
       return runExclusive(async state => {
