@@ -1,0 +1,81 @@
+import {
+  isTargetOpen,
+  listDocuments,
+  listPackingLines,
+  listPieces,
+} from '@/entities/work/model/selectors';
+import type {WorkState} from '@/entities/work/model/workState';
+import type {
+  OutboxErrorCode,
+  OutboxOperation,
+  PackingLineUpdate,
+  StopUpdate,
+} from '@/shared/api/types';
+import {isValidReason} from '@/shared/lib/userText';
+
+function findStopViolation(
+  state: WorkState,
+  update: StopUpdate,
+): OutboxErrorCode | null {
+  if (update.status === 'arrived') {
+    return null;
+  }
+  if (state.stops.get(update.id)?.status === 'held') {
+    return 'stop_held';
+  }
+  if (update.status === 'refused') {
+    return isValidReason(update.refusal_reason) ? null : 'reason_required';
+  }
+  if (update.status === 'partial') {
+    return null;
+  }
+  if (listPieces(state, update.id).some(piece => piece.scanned_at === null)) {
+    return 'pieces_missing';
+  }
+  return listDocuments(state, update.id).length > 0
+    ? null
+    : 'paperwork_missing';
+}
+
+function findQuantityViolation(
+  state: WorkState,
+  {id, qty_packed, qty_received}: PackingLineUpdate,
+): OutboxErrorCode | null {
+  const expected = state.packingLines.get(id)?.qty_expected ?? 0;
+  const isValid =
+    qty_packed >= 0 && qty_packed <= qty_received && qty_received <= expected;
+  return isValid ? null : 'invalid_quantity';
+}
+
+/** Returns the rule that `operation` breaks at its stop or order, `subjectId`. */
+export function findViolation(
+  state: WorkState,
+  subjectId: string,
+  operation: OutboxOperation,
+): OutboxErrorCode | null {
+  const {table, payload} = operation;
+  if (['work_order', 'paperwork_doc', 'piece_receipt'].includes(table)) {
+    return null;
+  }
+  if (!isTargetOpen(state, subjectId)) {
+    return 'already_closed';
+  }
+  if (table === 'stop') {
+    return findStopViolation(state, payload);
+  }
+  if (table === 'packing_line') {
+    return findQuantityViolation(state, payload);
+  }
+  if (table === 'scan_event' && payload.packing_line) {
+    return findQuantityViolation(state, payload.packing_line);
+  }
+  if (table === 'packing_order' && payload.status === 'completed') {
+    const isShort = listPackingLines(state, subjectId).some(
+      line => line.qty_packed < line.qty_expected,
+    );
+    return isShort && !isValidReason(payload.short_pack_reason ?? '')
+      ? 'reason_required'
+      : null;
+  }
+  return state.stops.get(subjectId)?.status === 'held' ? 'stop_held' : null;
+}

@@ -1,0 +1,25 @@
+import './phone.css';
+import {createRoot} from 'react-dom/client';
+import {TextInput} from 'react-native';
+import {App} from '@/app/App';
+import {connectControls} from './connectControls';
+import {createPreviewPlatform} from './createPreviewPlatform';
+import {emulateFontScale} from './emulateFontScale';
+import {followOpenWork} from './followOpenWork';
+import {getSettings} from './previewStore';
+
+export async function renderPhone(container: HTMLElement) {
+  // `BottomSheetTextInput` calls this on blur, and react-native-web lacks it.
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => document.activeElement,
+  });
+  emulateFontScale(getSettings().fontScale);
+  // A phone has its fonts before the first layout, and lists measure their rows once.
+  const [platform] = await Promise.all([
+    createPreviewPlatform(),
+    ...Array.from(document.fonts, font => font.load()),
+  ]);
+  connectControls(platform);
+  followOpenWork(platform);
+  createRoot(container).render(<App createPlatform={async () => platform} />);
+}
