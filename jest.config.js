@@ -25,7 +25,7 @@ module.exports = {
         '<rootDir>/src/shared/platform/native/**/*.test.ts',
       ],
       transformIgnorePatterns: [
-        '/node_modules/(?!(@?react-native|@react-navigation|@gorhom|@gluestack-ui|@shopify|uuid|p-limit|yocto-queue))',
+        '/node_modules/(?!(@?react-native|@react-navigation|@dr.pogodin|@op-engineering|@gorhom|@gluestack-ui|@shopify|uuid|p-limit|yocto-queue))',
       ],
     },
   ],
