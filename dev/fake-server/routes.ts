@@ -65,7 +65,7 @@ function logIn({accounts, sessions}: ServerContext, login: LoginRequest) {
 function getManifest(account: FakeAccount, request: Request) {
   const date = new URL(request.url).searchParams.get('date') ?? '';
   if (!/^\d{4}-\d\d-\d\d$/.test(date)) {
-    return respondWithError(400, 'invalid_request', 'date must be YYYY-MM-DD');
+    return respondWithError(422, 'invalid_request', 'date must be YYYY-MM-DD');
   }
   const headers = {
     ETag: `"${account.driver.id}:${date}:${account.getRevision()}"`,
@@ -83,7 +83,7 @@ async function storeFile({files}: FakeAccount, form: FormData) {
   if (sha256 !== form.get('sha256')) {
     return respondWithError(
       422,
-      'checksum_mismatch',
+      'hash_mismatch',
       'sha256 does not match the file',
     );
   }

@@ -46,7 +46,7 @@ async function createResponse(
     });
     return await routeRequest(context, request);
   } catch (error) {
-    return respondWithError(400, 'invalid_request', String(error));
+    return respondWithError(400, 'malformed_request', String(error));
   }
 }
 

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import {formatLocalDate} from '@/shared/format/createFormatter';
 import {CUSTOMERS} from './customers';
 import {buildLargeDay} from './largeDay';
 import {
@@ -7,7 +8,6 @@ import {
   buildPackingOrder,
   buildPickup,
   buildWorkOrder,
-  formatLocalDate,
   type DayPlan,
   type PlannedStop,
 } from './plan';

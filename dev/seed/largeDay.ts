@@ -1,10 +1,10 @@
+import {formatLocalDate} from '@/shared/format/createFormatter';
 import {CUSTOMERS} from './customers';
 import {
   buildDayPlan,
   buildDelivery,
   buildPickup,
   buildWorkOrder,
-  formatLocalDate,
   type DayPlan,
   type PlannedStop,
 } from './plan';

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import {v4 as createUuid} from 'uuid';
 import type {
   Manifest,
@@ -8,6 +7,7 @@ import type {
   Stop,
   WorkOrder,
 } from '@/shared/api/types';
+import {formatLocalDate} from '@/shared/format/createFormatter';
 
 // Builders for what dispatch plans. Each returns wire rows in their initial state.
 
@@ -138,14 +138,10 @@ export function buildPackingOrder({
   };
 }
 
-export function formatLocalDate(time = new Date()): string {
-  return dayjs(time).format('YYYY-MM-DD');
-}
-
 export type DayPlanInput = Partial<Omit<DayPlan, 'manifest'>> & {date?: string};
 
 export function buildDayPlan({
-  date = formatLocalDate(),
+  date = formatLocalDate(new Date()),
   workOrders = [],
   packingOrders = [],
 }: DayPlanInput): DayPlan {
