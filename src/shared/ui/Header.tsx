@@ -4,10 +4,12 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTranslation} from '@/shared/i18n';
 import {createStyles, spacing, touchTarget} from '@/shared/theme';
 import {IconButton} from './IconButton';
-import {Text} from './Text';
+import {Text, type TextProps} from './Text';
 
-// The header does not scroll, so its text grows less than the content's.
-export const MAX_HEADER_FONT_SCALE = 1.4;
+/** Text on the header. The header does not scroll, so its text grows less than the content's. */
+export function HeaderText(props: TextProps) {
+  return <Text color="onHeader" maxFontSizeMultiplier={1.4} {...props} />;
+}
 
 interface HeaderProps extends PropsWithChildren {
   title: string;
@@ -43,22 +45,20 @@ export function Header({
           </View>
         )}
         <View style={styles.titles}>
-          <Text
+          <HeaderText
             role="heading"
             variant={onBack ? 'heading' : 'title'}
-            color="onHeader"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+
+            numberOfLines={2}>
             {title}
-          </Text>
+          </HeaderText>
           {subtitle ? (
-            <Text
+            <HeaderText
               variant={onBack ? 'detail' : 'body'}
-              color="onHeader"
-              numberOfLines={2}
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+
+              numberOfLines={2}>
               {subtitle}
-            </Text>
+            </HeaderText>
           ) : null}
         </View>
         {actions && <View style={styles.actions}>{actions}</View>}

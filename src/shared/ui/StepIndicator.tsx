@@ -2,8 +2,7 @@ import {useWindowDimensions, View} from 'react-native';
 import {joinDetails} from '@/shared/format';
 import {useTranslation} from '@/shared/i18n';
 import {createStyles, fonts, radii, spacing, touchTarget} from '@/shared/theme';
-import {MAX_HEADER_FONT_SCALE} from './Header';
-import {Text} from './Text';
+import {HeaderText} from './Header';
 import {Touchable} from './Touchable';
 
 // An upper estimate for the caption font, to decide without a layout pass whether all labels fit.
@@ -48,23 +47,22 @@ export function StepIndicator({
               style={[styles.bar, index <= reachedIndex && styles.reachedBar]}
             />
             {showsLabels && (
-              <Text
+              <HeaderText
                 variant="caption"
-                color="onHeader"
+
                 style={index === currentIndex && styles.currentLabel}>
                 {label}
-              </Text>
+              </HeaderText>
             )}
           </Touchable>
         ))}
       </View>
       {!showsLabels && (
         <View style={styles.summary}>
-          <Text
+          <HeaderText
             variant="label"
-            color="onHeader"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+
+            numberOfLines={1}>
             {joinDetails(
               labels[currentIndex],
               t('stepPosition', {
@@ -72,7 +70,7 @@ export function StepIndicator({
                 total: labels.length,
               }),
             )}
-          </Text>
+          </HeaderText>
         </View>
       )}
     </View>

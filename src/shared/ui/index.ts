@@ -10,6 +10,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';
 export * from './ListRow';
+export * from './Logo';
 export * from './ProgressBar';
 export * from './ReasonSheet';
 export * from './Screen';

@@ -1,0 +1,51 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useMemo} from 'react';
+import {useSession} from '@/entities/session/model/SessionContext';
+import {SignInScreen} from '@/features/sign-in/ui/SignInScreen';
+import {WorkOrderScreen} from '@/features/work-order/ui/WorkOrderScreen';
+import type {StackParams} from '@/shared/navigation/routes';
+import {useTheme} from '@/shared/theme';
+import {TabNavigator} from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+function useNavigationTheme() {
+  const {isDark, colors} = useTheme();
+
+  return useMemo(
+    () => ({
+      ...(isDark ? DarkTheme : DefaultTheme),
+      colors: {
+        primary: colors.brand,
+        background: colors.page,
+        card: colors.card,
+        text: colors.text,
+        border: colors.border,
+        notification: colors.danger,
+      },
+    }),
+    [isDark, colors],
+  );
+}
+
+export function RootNavigator() {
+  const theme = useNavigationTheme();
+  const driverId = useSession(session => session.account?.driver.id);
+
+  if (driverId === undefined) {
+    return <SignInScreen />;
+  }
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="WorkOrder" component={WorkOrderScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

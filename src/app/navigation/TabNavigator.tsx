@@ -1,0 +1,17 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {ManifestScreen} from '@/features/manifest/ui/ManifestScreen';
+import type {TabParams} from '@/shared/navigation/routes';
+import {TabBar} from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+// Tab order: Manifest, PackingOrders, Receipts, Settings.
+export function TabNavigator() {
+  return (
+    <Tab.Navigator
+      screenOptions={{headerShown: false}}
+      tabBar={props => <TabBar {...props} />}>
+      <Tab.Screen name="Manifest" component={ManifestScreen} />
+    </Tab.Navigator>
+  );
+}

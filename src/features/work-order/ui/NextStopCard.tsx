@@ -1,0 +1,127 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {getStopTitle} from '@/entities/stop/model/getStopTitle';
+import {NavigateButton} from '@/entities/stop/ui/StopButtons';
+import {useHoldLabel} from '@/entities/stop/ui/useHoldLabel';
+import {
+  useWindowCountdown,
+  useWindowText,
+} from '@/entities/stop/ui/useWindowText';
+import {listPieces} from '@/entities/work/model/selectors';
+import {useWork} from '@/entities/work/model/WorkContext';
+import type {Stop} from '@/shared/api/types';
+import {joinDetails} from '@/shared/format';
+import {useTranslation} from '@/shared/i18n';
+import {radii, spacing, touchTarget} from '@/shared/theme';
+import {
+  Banner,
+  Button,
+  ButtonRow,
+  Card,
+  SectionLabel,
+  SplitRow,
+  Text,
+} from '@/shared/ui';
+
+interface NextStopCardProps {
+  stopId: string;
+  isRunning: boolean;
+}
+
+export const NextStopCard = memo(function NextStopCard({
+  stopId,
+  isRunning,
+}: NextStopCardProps) {
+  const stop = useWork(state => state.stops.get(stopId));
+
+  return stop ? <NextStopContent stop={stop} isRunning={isRunning} /> : null;
+});
+
+function NextStopContent({stop, isRunning}: {stop: Stop; isRunning: boolean}) {
+  const {t} = useTranslation(['workOrder', 'stop', 'common']);
+  const navigation = useNavigation();
+  const windowText = useWindowText(stop);
+  const holdLabel = useHoldLabel(stop);
+  const pieceCount = useWork(
+    state => listPieces(state, stop.id).filter(piece => piece.expected).length,
+  );
+  const title = getStopTitle(stop);
+  const openStop = () => navigation.navigate('StopFlow', {stopId: stop.id});
+  // Before the run, Start run is the screen's primary action.
+  const buttonProps = {
+    variant: isRunning ? 'primary' : 'tonal',
+    style: styles.button,
+  } as const;
+
+  return (
+    <Card isFeatured>
+      <View style={styles.texts}>
+        <SplitRow>
+          <SectionLabel>
+            {joinDetails(
+              t(
+                stop.status === 'arrived'
+                  ? 'stop:status.arrived'
+                  : 'stop:status.next',
+              ),
+              t('stop:number', {seq: stop.seq}),
+              t(`stop:kind.${stop.kind}`),
+            )}
+          </SectionLabel>
+          {windowText && <Text variant="detailStrong">{windowText}</Text>}
+        </SplitRow>
+        <View>
+          <Text variant="heading">{title}</Text>
+          <Text color="textSecondary">
+            {joinDetails(
+              title !== stop.address && stop.address,
+              t('common:pieceCount', {count: pieceCount}),
+            )}
+          </Text>
+        </View>
+        {stop.note ? (
+          <Text variant="detailStrong" color="accent" numberOfLines={3}>
+            {t('nextStop.note', {note: stop.note})}
+          </Text>
+        ) : null}
+      </View>
+      {holdLabel && <Banner tone="warning" icon="lock" message={holdLabel} />}
+      <WindowWarning stop={stop} />
+      <ButtonRow>
+        <NavigateButton stop={stop} style={styles.button} />
+        {stop.status === 'pending' ? (
+          <Button
+            {...buttonProps}
+            icon="map-marker-check"
+            label={t('nextStop.arrive')}
+            onPress={openStop}
+          />
+        ) : (
+          <Button
+            {...buttonProps}
+            label={t(holdLabel ? 'nextStop.open' : 'nextStop.continue')}
+            onPress={openStop}
+          />
+        )}
+      </ButtonRow>
+    </Card>
+  );
+}
+
+function WindowWarning({stop}: {stop: Stop}) {
+  const countdown = useWindowCountdown(stop);
+
+  return countdown?.warningTone ? (
+    <Banner
+      tone={countdown.warningTone}
+      icon="clock-alert-outline"
+      message={countdown.message}
+    />
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  texts: {gap: spacing.xs},
+  button: {minHeight: touchTarget.primary, borderRadius: radii.card},
+});

@@ -1,0 +1,58 @@
+import {StyleSheet, View} from 'react-native';
+import {
+  STOP_KIND_APPEARANCE,
+  STOP_STATUS_APPEARANCE,
+} from '@/entities/stop/ui/stopAppearance';
+import type {Stop} from '@/shared/api/types';
+import {radii, spacing, useTheme} from '@/shared/theme';
+import {Icon, Text} from '@/shared/ui';
+
+/** A pickup is square and a delivery round. A pending stop has its kind's icon, any other its status's. */
+export function StopMarker({
+  stop,
+  isSelected,
+}: {
+  stop: Stop;
+  isSelected: boolean;
+}) {
+  const {colors} = useTheme();
+  const {icon, tone} =
+    stop.status === 'pending'
+      ? STOP_KIND_APPEARANCE[stop.kind]
+      : STOP_STATUS_APPEARANCE[stop.status];
+  const foreground = isSelected ? 'onPrimary' : tone;
+
+  return (
+    <View
+      style={[
+        styles.marker,
+        stop.kind === 'pickup' && styles.pickup,
+        {
+          borderColor: colors[tone],
+          backgroundColor: colors[isSelected ? tone : (`${tone}Tint` as const)],
+        },
+      ]}>
+      <Icon name={icon} size={16} color={foreground} />
+      <Text
+        variant="detailStrong"
+        color={foreground}
+        maxFontSizeMultiplier={1.3}>
+        {stop.seq}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingLeft: 6,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderWidth: 2,
+    borderRadius: radii.pill,
+  },
+  pickup: {borderRadius: 6},
+});
