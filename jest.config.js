@@ -20,6 +20,11 @@ module.exports = {
       ...sharedConfig,
       displayName: 'react-native',
       preset: '@react-native/jest-preset',
+      moduleNameMapper: {
+        ...sharedConfig.moduleNameMapper,
+        // Metro uses the package's `react-native` field, which Jest ignores.
+        '^react-native-camera-kit$': 'react-native-camera-kit/src',
+      },
       testMatch: [
         '<rootDir>/src/**/*.test.tsx',
         '<rootDir>/src/shared/platform/native/**/*.test.ts',

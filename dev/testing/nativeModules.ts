@@ -10,12 +10,17 @@ const createEventEmitterModule = () => ({
 
 export const nativeModules = Object.assign(NativeModules, {
   DocumentScanner: {},
+  OPSQLite: {getConstants: () => ({})},
   ReactNativeFs: nativeFileSystem,
   RNBackgroundActions: createEventEmitterModule(),
   RNCameraKitModule: {},
   RNCGeolocation: createEventEmitterModule(),
   RNCImageEditor: {},
-  RNCNetInfo: {...createEventEmitterModule(), configure() {}},
+  RNCNetInfo: {
+    ...createEventEmitterModule(),
+    configure() {},
+    getCurrentState: () => new Promise(() => {}),
+  },
   RNDeviceInfo: {
     ...createEventEmitterModule(),
     bundleId: 'com.runsheet.driver',

@@ -84,7 +84,7 @@ test('shares a named copy from the cache directory, also after a cancellation', 
   await externalApps.sharePdf('file-1', 'WO 1-2-pod.pdf');
   await externalApps.sharePdf('file-1', 'WO 1-2-pod.pdf');
 
-  const sharedPath = fileURLToPath(open.mock.lastCall[0].url);
+  const sharedPath = fileURLToPath(open.mock.lastCall[0].urls[0]);
   expect(sharedPath).toBe(`${cachesDirectory}/share/WO 1-2-pod.pdf`);
   expect(readFileSync(sharedPath, 'utf8')).toBe('%PDF');
 });

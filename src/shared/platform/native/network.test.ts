@@ -14,7 +14,6 @@ jest.mock('axios', () => {
 const REQUEST_ID = 7;
 
 beforeEach(() => {
-  nativeModules.RNCNetInfo.getCurrentState = () => new Promise(() => {});
   nativeModules.Networking.abortRequest = jest.fn();
 });
 
@@ -26,14 +25,14 @@ describe('httpAdapter', () => {
     form.append('id', 'file-1');
     form.append('file', filePart);
     const client = axios.create({adapter: createNetwork().httpAdapter});
-    const response = client.post('https://api.example/files', form, config);
-    const request = await new Promise(resolve => {
+    const nativeRequest = new Promise(resolve => {
       nativeModules.Networking.sendRequest = (query, reportRequestId) => {
         reportRequestId(REQUEST_ID);
         resolve(query);
       };
     });
-    return {request, response};
+    const response = client.post('https://api.example/files', form, config);
+    return {request: await nativeRequest, response};
   }
 
   test('passes file parts by URI and leaves the content type to the native module', async () => {
