@@ -25,3 +25,4 @@ export * from './TextField';
 export * from './toast';
 export * from './Touchable';
 export * from './ValueRow';
+export * from './VirtualCardList';
