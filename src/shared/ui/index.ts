@@ -20,6 +20,7 @@ export * from './Skeleton';
 export * from './SplitRow';
 export * from './StatusBadge';
 export * from './StepIndicator';
+export * from './SummaryCard';
 export * from './Text';
 export * from './TextField';
 export * from './toast';

@@ -1,0 +1,5 @@
+import {StatusBadge} from '@/shared/ui';
+
+export function SeatBadge({label}: {label: string}) {
+  return <StatusBadge icon="truck" tone="accent" label={label} />;
+}

@@ -1,0 +1,118 @@
+import {View} from 'react-native';
+import {isScanned} from '@/entities/piece/model/pieceCounts';
+import type {StopPiece} from '@/entities/piece/model/stopPieces';
+import {normalizeBarcode} from '@/entities/scan/model/normalizeBarcode';
+import {ScanPanel} from '@/entities/scan/ui/ScanPanel';
+import {joinDetails} from '@/shared/format';
+import {useTranslation} from '@/shared/i18n';
+import {
+  Button,
+  ConfirmSheet,
+  Icon,
+  Screen,
+  Text,
+  VirtualCardList,
+} from '@/shared/ui';
+import {sortForScanning} from '../model/stopProgress';
+import {usePieceScanning} from '../model/usePieceScanning';
+import {ExtraPieceSheet} from './ExtraPieceSheet';
+import {PieceRow} from './PieceRow';
+import type {StepProps} from './stepProps';
+import {StepTitle} from './StepTitle';
+
+export function ScanStep({
+  flow,
+  header,
+  isPaused,
+}: StepProps & {isPaused: boolean}) {
+  const {t} = useTranslation(['stopFlow', 'common']);
+  const {stop, pieces, expectedCount, scannedCount, missingCount, extraCount} =
+    flow.progress;
+  const scanning = usePieceScanning(stop.id, flow.advanceAfterLastScan);
+  const {extraCode, undoPiece} = scanning;
+
+  function renderPiece(stopPiece: StopPiece) {
+    const isDone = isScanned(stopPiece.piece);
+    return (
+      <PieceRow
+        stopPiece={stopPiece}
+        leading={
+          <View
+            accessible
+            role="img"
+            aria-label={t(isDone ? 'scan.scanned' : 'scan.notScanned')}>
+            <Icon
+              name={isDone ? 'check-circle' : 'circle-outline'}
+              color={isDone ? 'success' : 'textSecondary'}
+            />
+          </View>
+        }
+        onPress={
+          isDone ? () => scanning.setUndoPiece(stopPiece.piece) : undefined
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={header}
+      footer={
+        <Button
+          variant={missingCount > 0 ? 'tonal' : 'primary'}
+          label={
+            missingCount > 0
+              ? t('scan.continueMissing', {count: missingCount})
+              : t('common:continue')
+          }
+          onPress={flow.openNextStep}
+        />
+      }>
+      <VirtualCardList
+        items={sortForScanning(pieces)}
+        getKey={({piece}) => piece.id}
+        renderRow={renderPiece}
+        header={
+          <>
+            <ScanPanel
+              feedback={scanning.feedback}
+              isPaused={isPaused || extraCode !== null || undoPiece !== null}
+              onScan={scanning.submitScan}
+            />
+            <StepTitle
+              title={t('scan.count', {scannedCount, expectedCount})}
+              detail={joinDetails(
+                missingCount > 0 && t('scan.remaining', {count: missingCount}),
+                extraCount > 0 && t('extraCount', {count: extraCount}),
+              )}
+            />
+          </>
+        }
+        footer={
+          (pieces.length === 0 || scannedCount + extraCount > 0) && (
+            <Text isCentered variant="detail" color="textSecondary">
+              {t(pieces.length === 0 ? 'scan.noPieces' : 'undo.hint')}
+            </Text>
+          )
+        }
+      />
+      <ExtraPieceSheet
+        code={extraCode}
+        onClose={scanning.cancelExtra}
+        onConfirm={scanning.confirmExtra}
+      />
+      {undoPiece && (
+        <ConfirmSheet
+          isOpen
+          onClose={() => scanning.setUndoPiece(null)}
+          icon="undo-variant"
+          title={t('undo.title', {code: normalizeBarcode(undoPiece.barcode)})}
+          description={t(undoPiece.expected ? 'undo.expected' : 'undo.extra')}
+          confirmLabel={t('undo.confirm')}
+          onConfirm={() => scanning.confirmUndo(undoPiece)}
+        />
+      )}
+    </Screen>
+  );
+}

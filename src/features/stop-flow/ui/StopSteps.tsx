@@ -1,0 +1,110 @@
+import {useState} from 'react';
+import type {StopOutcome} from '@/entities/stop/model/closeStop';
+import type {Stop} from '@/shared/api/types';
+import {useTranslation} from '@/shared/i18n';
+import {IconButton, ReasonSheet, StepIndicator} from '@/shared/ui';
+import {STEPS, type Step} from '../model/steps';
+import {useStopFlow} from '../model/useStopFlow';
+import {ArriveStep} from './ArriveStep';
+import {ConfirmStep} from './ConfirmStep';
+import {OutcomeStep} from './OutcomeStep';
+import {PaperworkStep} from './PaperworkStep';
+import {ScanStep} from './ScanStep';
+import {SeatsStep} from './SeatsStep';
+import {StopHeader} from './StopHeader';
+
+const REFUSAL_PRESETS = [
+  'damaged',
+  'closed',
+  'nobodyThere',
+  'noAccess',
+  'wrongAddress',
+] as const;
+
+// Arrive and Outcome offer the refusal in their content.
+const STEPS_WITH_HEADER_REFUSAL: Step[] = ['scan', 'seats', 'paperwork'];
+
+interface StopStepsProps {
+  stop: Stop;
+  isClosing: boolean;
+  onConfirm(outcome: StopOutcome): void;
+}
+
+export function StopSteps({stop, isClosing, onConfirm}: StopStepsProps) {
+  const {t} = useTranslation('stopFlow');
+  const flow = useStopFlow(stop);
+  const [isRefusalOpen, setIsRefusalOpen] = useState(false);
+  const openRefusal = () => setIsRefusalOpen(true);
+
+  function markRefused(reason: string) {
+    setIsRefusalOpen(false);
+    flow.selectOutcome({status: 'refused', reason});
+    flow.openStep('confirm');
+  }
+
+  const header = (
+    <StopHeader
+      stop={stop}
+      actions={
+        STEPS_WITH_HEADER_REFUSAL.includes(flow.step) && (
+          <IconButton
+            icon="close-octagon-outline"
+            label={t('refusal.open')}
+            color="onHeader"
+            onPress={openRefusal}
+          />
+        )
+      }>
+      <StepIndicator
+        labels={STEPS.map(step => t(`steps.${step}`))}
+        currentIndex={STEPS.indexOf(flow.step)}
+        reachedIndex={STEPS.indexOf(flow.reachedStep)}
+        onSelect={index => flow.openStep(STEPS[index] ?? flow.step)}
+      />
+    </StopHeader>
+  );
+
+  function renderStep() {
+    const stepProps = {flow, header};
+    switch (flow.step) {
+      case 'arrive':
+        return <ArriveStep {...stepProps} onRefuse={openRefusal} />;
+      case 'scan':
+        return <ScanStep {...stepProps} isPaused={isRefusalOpen} />;
+      case 'seats':
+        return <SeatsStep {...stepProps} />;
+      case 'paperwork':
+        return <PaperworkStep {...stepProps} />;
+      case 'outcome':
+        return <OutcomeStep {...stepProps} onRefuse={openRefusal} />;
+      case 'confirm':
+        return (
+          flow.outcome && (
+            <ConfirmStep
+              {...stepProps}
+              outcome={flow.outcome}
+              isClosing={isClosing}
+              onConfirm={onConfirm}
+            />
+          )
+        );
+    }
+  }
+
+  return (
+    <>
+      {renderStep()}
+      <ReasonSheet
+        isOpen={isRefusalOpen && stop.status !== 'held'}
+        onClose={() => setIsRefusalOpen(false)}
+        icon="close-circle"
+        tone="danger"
+        title={t('refusal.title')}
+        description={t('refusal.description')}
+        presets={REFUSAL_PRESETS.map(preset => t(`refusal.presets.${preset}`))}
+        confirmLabel={t('refusal.confirm')}
+        onConfirm={markRefused}
+      />
+    </>
+  );
+}
