@@ -3,18 +3,27 @@ const sharedConfig = {
   modulePathIgnorePatterns: ['<rootDir>/(server|bench|\\.local)/'],
 };
 
+const nodeConfig = {
+  ...sharedConfig,
+  testEnvironment: 'node',
+  transformIgnorePatterns: ['/node_modules/(?!(uuid|p-limit|yocto-queue)/)'],
+};
+
+// `*.server.test.ts` needs Rust and PostgreSQL.
 // `*.test.ts` runs in plain Node. `*.test.tsx` and the native adapters run under React Native's preset.
 module.exports = {
   projects: [
     {
-      ...sharedConfig,
+      ...nodeConfig,
       displayName: 'logic',
-      testEnvironment: 'node',
       testMatch: ['<rootDir>/(src|dev|scripts)/**/*.test.ts'],
-      testPathIgnorePatterns: ['/platform/native/'],
-      transformIgnorePatterns: [
-        '/node_modules/(?!(uuid|p-limit|yocto-queue)/)',
-      ],
+      testPathIgnorePatterns: ['/platform/native/', '\\.server\\.test\\.ts$'],
+    },
+    {
+      ...nodeConfig,
+      displayName: 'real-server',
+      testMatch: ['<rootDir>/(src|dev)/**/*.server.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/dev/real-server/setTestTimeout.js'],
     },
     {
       ...sharedConfig,
