@@ -2,6 +2,7 @@ import type {PropsWithChildren} from 'react';
 import {useStore} from 'zustand';
 import {FileProvider} from '@/entities/file/model/FileContext';
 import {LocationTrackerProvider} from '@/entities/location/model/LocationContext';
+import {PdfWorkerProvider} from '@/entities/paperwork/model/PdfWorkerContext';
 import {SessionProvider} from '@/entities/session/model/SessionContext';
 import {SyncProvider} from '@/entities/sync/model/SyncContext';
 import {WorkProvider} from '@/entities/work/model/WorkContext';
@@ -20,7 +21,9 @@ export function ServicesProvider({
         <FileProvider value={workers?.fileRepository ?? null}>
           <SyncProvider value={workers?.syncEngine ?? null}>
             <LocationTrackerProvider value={workers?.locationTracker ?? null}>
-              {children}
+              <PdfWorkerProvider value={workers?.pdfWorker ?? null}>
+                {children}
+              </PdfWorkerProvider>
             </LocationTrackerProvider>
           </SyncProvider>
         </FileProvider>

@@ -1,4 +1,8 @@
 import {createStore} from 'zustand/vanilla';
+import {
+  type PdfWorker,
+  startPdfWorker,
+} from '@/entities/paperwork/model/pdfWorker';
 import {openSessionManager} from '@/entities/session/model/sessionManager';
 import {migrateDatabase} from '@/shared/database/migrateDatabase';
 import {i18n} from '@/shared/i18n';
@@ -6,6 +10,8 @@ import type {Platform} from '@/shared/platform';
 import {type DriverCore, startDriverCore} from './startDriverCore';
 
 export type Services = Awaited<ReturnType<typeof createServices>>;
+
+type Workers = DriverCore & {pdfWorker: PdfWorker};
 
 function getNotification() {
   const t = i18n.getFixedT(null, 'settings');
@@ -18,7 +24,7 @@ function getNotification() {
 export async function createServices(platform: Platform) {
   await migrateDatabase(platform.database);
   // The stopped workers stay here after sign-out, for the screens that are still closing.
-  const workersStore = createStore<DriverCore | null>(() => null);
+  const workersStore = createStore<Workers | null>(() => null);
   const sessionManager = await openSessionManager(
     platform,
     async (account, client) => {
@@ -28,8 +34,13 @@ export async function createServices(platform: Platform) {
         client,
         getNotification,
       });
-      workersStore.setState(core, true);
-      return core.stop;
+      const {work, fileRepository} = core;
+      const pdfWorker = startPdfWorker({platform, work, fileRepository});
+      workersStore.setState({...core, pdfWorker}, true);
+      return async () => {
+        await pdfWorker.stop();
+        await core.stop();
+      };
     },
   );
   return {sessionManager, workersStore};

@@ -19,7 +19,8 @@ export type StackParams = {
   PackingOrder: {packingOrderId: string};
   /** Signs `documentId`, or a generated piece list when it is absent. */
   Signature: TargetParams & {documentId?: string};
-  PhotoCapture: TargetParams;
+  /** The photo replaces `documentId` when it is present. */
+  PhotoCapture: TargetParams & {documentId?: string};
   Document: {documentId: string};
   PdfViewer: {source: 'document' | 'receipt'; id: string};
   SyncQueue: undefined;

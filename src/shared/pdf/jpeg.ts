@@ -37,7 +37,7 @@ function readOrientation(view: DataView, start: number, end: number): number {
   return 1;
 }
 
-export function isJpeg(bytes: Uint8Array): boolean {
+function isJpeg(bytes: Uint8Array): boolean {
   return bytes[0] === START_OF_IMAGE >> 8 && bytes[1] === START_OF_IMAGE % 256;
 }
 

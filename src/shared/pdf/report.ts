@@ -20,14 +20,17 @@ import {
 import {layoutText} from './textLayout';
 import {yieldToEventLoop} from './yieldToEventLoop';
 
-/** A generated form: a heading, labeled values and one table that continues over any number of pages. */
-export interface Report {
+export interface ReportHeading {
   organizationName: string;
-  title: string;
   reference: string;
-  banner: {tone: ReportTone; title: string; details: string[]} | null;
   /** Each entry is one row of fields. */
   fields: ReportField[][];
+}
+
+/** A generated form: a heading, labeled values and one table that continues over any number of pages. */
+export interface Report extends ReportHeading {
+  title: string;
+  banner: {tone: ReportTone; title: string; details: string[]} | null;
   totals: ReportField[];
   columns: ReportColumn[];
   rows: ReportRow[];

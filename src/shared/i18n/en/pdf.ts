@@ -1,1 +1,66 @@
-export const pdf = {};
+export const pdf = {
+  stopNumber: 'Stop {{seq}}',
+  pageNumber: 'Page {{number}} of {{total}}',
+  signedBy: 'Signed by {{name}} · {{time}}',
+  refused: 'REFUSED',
+  field: {
+    location: 'Location',
+    address: 'Address',
+    driver: 'Driver',
+    vehicle: 'Vehicle',
+    arrived: 'Arrived',
+    closed: 'Closed',
+    prepared: 'Prepared',
+    signer: 'Signed by',
+  },
+  column: {
+    code: 'Code',
+    description: 'Description',
+    seat: 'Seat',
+    quantity: 'Qty',
+    status: 'Status',
+    scan: 'Scan',
+  },
+  count: {
+    expected: 'Expected',
+    scanned: 'Scanned',
+    received: 'Received',
+    packed: 'Packed',
+  },
+  lineStatus: {
+    confirmed: 'Confirmed',
+    short: 'Short',
+    returned: 'Returned',
+    not_collected: 'Not collected',
+    extra: 'Extra',
+  },
+  noPieces: 'No pieces are listed.',
+  pieceList: {
+    title: 'Piece list',
+    notScanned: 'Not scanned',
+    signature: 'Signature',
+    omitted_one: '{{count}} more line does not fit on this list.',
+    omitted_other: '{{count}} more lines do not fit on this list.',
+  },
+  receipt: {
+    title: {
+      delivery: 'Delivery receipt',
+      pickup: 'Pickup receipt',
+      packing: 'Packing receipt',
+      refused: 'Refusal record',
+    },
+    completed: 'Completed',
+    partial: 'Partial',
+    shortPacked: 'Short-packed',
+    summary: {
+      delivery: 'Pieces delivered: {{confirmed}} of {{expected}}.',
+      pickup: 'Pieces collected: {{confirmed}} of {{expected}}.',
+      packing: 'Units packed: {{confirmed}} of {{expected}}.',
+    },
+    refusedSummary: {
+      delivery: 'Nothing was handed over.',
+      pickup: 'Nothing was collected.',
+    },
+    reason: 'Reason: {{reason}}',
+  },
+};

@@ -1,0 +1,71 @@
+import {useState} from 'react';
+import {useCommit} from '@/entities/work/model/useCommit';
+import {useSingleFlight} from '@/shared/lib/useSingleFlight';
+import {usePlatform} from '@/shared/platform/PlatformContext';
+import {addPages, type PageSource} from './documentActions';
+import {importPages, type ImportProblem} from './importPages';
+import type {PaperworkTarget} from './target';
+import {usePageStorage} from './usePageStorage';
+
+export type CaptureProblem =
+  | ImportProblem
+  | 'cancelled'
+  | 'scannerUnavailable'
+  | 'cameraDenied'
+  | 'photoFailed';
+
+/** Turns scanned or photographed pages into a draft of `target`, in place of `replacedId` if that is not null. */
+export function usePageCapture(
+  target: PaperworkTarget,
+  replacedId: string | null,
+) {
+  const {documentScanner, imageResizer, permissions} = usePlatform();
+  const storage = usePageStorage();
+  const commit = useCommit();
+  const {runTask, isRunning} = useSingleFlight();
+  const [problem, setProblem] = useState<CaptureProblem | null>(null);
+
+  /** Resolves true when at least one page was saved. */
+  async function savePages(source: PageSource, sourceUris: string[]) {
+    const result = await importPages({...storage, imageResizer}, sourceUris);
+    const {pageIds} = result;
+    setProblem(sourceUris.length === 0 ? 'cancelled' : result.problem);
+    return (
+      pageIds.length > 0 &&
+      (await commit(addPages({target, source, pageIds, replacedId}))) !== null
+    );
+  }
+
+  const scanDocument = () =>
+    runTask(async () => {
+      setProblem(null);
+      // Android's scanner runs in Play services, and may work without the app's permission.
+      const permission = await permissions
+        .requestPermission('camera')
+        .catch(() => null);
+      const sourceUris = await documentScanner.scanPages().catch(() => null);
+      if (sourceUris) {
+        await savePages('scanner', sourceUris);
+      } else {
+        setProblem(
+          permission === 'granted' ? 'scannerUnavailable' : 'cameraDenied',
+        );
+      }
+    });
+
+  const takePhoto = (
+    capturePhoto: () => Promise<string | undefined>,
+    onSaved: () => void,
+  ) =>
+    runTask(async () => {
+      setProblem(null);
+      const sourceUri = await capturePhoto().catch(() => undefined);
+      if (sourceUri === undefined) {
+        setProblem('photoFailed');
+      } else if (await savePages('photo', [sourceUri])) {
+        onSaved();
+      }
+    });
+
+  return {scanDocument, takePhoto, isCapturing: isRunning, problem};
+}

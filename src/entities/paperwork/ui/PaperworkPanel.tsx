@@ -1,0 +1,64 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {useShallow} from 'zustand/react/shallow';
+import {isDraft, listDocuments} from '@/entities/work/model/selectors';
+import {useWork} from '@/entities/work/model/WorkContext';
+import {useTranslation} from '@/shared/i18n';
+import {spacing} from '@/shared/theme';
+import {CardList, IconTile, ListRow, SectionLabel} from '@/shared/ui';
+import type {PaperworkTarget} from '../model/target';
+import {usePageCapture} from '../model/usePageCapture';
+import {CaptureBanner} from './CaptureBanner';
+import {DocumentCard} from './DocumentCard';
+
+/** Lists a stop's or packing order's documents and offers the ways to add one. It has no heading and does not scroll. */
+export function PaperworkPanel({targetType, targetId}: PaperworkTarget) {
+  const {t} = useTranslation('paperwork');
+  const navigation = useNavigation();
+  const target = {targetType, targetId};
+  const documents = useWork(
+    useShallow(state => listDocuments(state, targetId)),
+  );
+  const {scanDocument, isCapturing, problem} = usePageCapture(target, null);
+  const latestDraftId = documents.filter(isDraft).at(-1)?.id;
+
+  return (
+    <View style={styles.panel}>
+      {documents.map(document => (
+        <DocumentCard key={document.id} document={document} />
+      ))}
+      <CaptureBanner isCapturing={isCapturing} problem={problem} />
+      <SectionLabel>{t('add')}</SectionLabel>
+      <CardList>
+        <ListRow
+          hasChevron
+          leading={<IconTile icon="draw" />}
+          title={t('addSignature')}
+          subtitle={t('addSignatureDetail')}
+          onPress={() =>
+            navigation.navigate('Signature', {
+              ...target,
+              documentId: latestDraftId,
+            })
+          }
+        />
+        <ListRow
+          hasChevron
+          leading={<IconTile icon="line-scan" />}
+          title={t('scanDocument')}
+          subtitle={t('scanDocumentDetail')}
+          onPress={scanDocument}
+        />
+        <ListRow
+          hasChevron
+          leading={<IconTile icon="camera" />}
+          title={t('takePhoto')}
+          subtitle={t('takePhotoDetail')}
+          onPress={() => navigation.navigate('PhotoCapture', target)}
+        />
+      </CardList>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({panel: {gap: spacing.md}});
