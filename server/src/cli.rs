@@ -93,7 +93,9 @@ impl Cli {
 }
 
 async fn connect_database() -> Result<PgPool> {
-    database::connect_and_migrate(config::read_database_options()?, 1).await
+    let options = config::read_database_options()?;
+    database::migrate_database(&options).await?;
+    Ok(database::create_pool(options, 1))
 }
 
 fn print_json(value: &impl Serialize) -> Result<()> {

@@ -1,6 +1,7 @@
 use std::time::Duration;
 
 use anyhow::{Context, Result};
+use apalis_postgres::PostgresStorage;
 use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
 use sqlx::{Connection, PgConnection, PgPool};
 
@@ -9,19 +10,22 @@ const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(3);
 /// A connection that was used more recently than this is reused without a ping's round trip.
 const PING_AFTER_IDLE: Duration = Duration::from_secs(1);
 
-/// Applies pending migrations and returns the connection pool.
-pub async fn connect_and_migrate(options: PgConnectOptions, pool_size: u32) -> Result<PgPool> {
+pub async fn migrate_database(options: &PgConnectOptions) -> Result<()> {
     // A pool would retry, then report a timeout in place of the cause.
-    let mut connection = PgConnection::connect_with(&options)
+    let mut connection = PgConnection::connect_with(options)
         .await
         .context("cannot connect to DATABASE_URL")?;
-    sqlx::migrate!()
-        .run(&mut connection)
-        .await
-        .context("cannot migrate DATABASE_URL")?;
-    connection.close().await?;
+    for migrator in [sqlx::migrate!(), PostgresStorage::migrations()] {
+        migrator
+            .run(&mut connection)
+            .await
+            .context("cannot migrate DATABASE_URL")?;
+    }
+    Ok(connection.close().await?)
+}
 
-    Ok(PgPoolOptions::new()
+pub fn create_pool(options: PgConnectOptions, pool_size: u32) -> PgPool {
+    PgPoolOptions::new()
         .max_connections(pool_size)
         .acquire_timeout(ACQUIRE_TIMEOUT)
         .test_before_acquire(false)
@@ -33,5 +37,5 @@ pub async fn connect_and_migrate(options: PgConnectOptions, pool_size: u32) -> R
                 Ok(true)
             })
         })
-        .connect_lazy_with(options))
+        .connect_lazy_with(options)
 }

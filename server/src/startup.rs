@@ -12,25 +12,36 @@ use utoipa_actix_web::AppExt;
 use crate::auth::{PasswordHasher, TokenCodec};
 use crate::config::Config;
 use crate::error::{ApiError, ApiResult};
-use crate::{database, extract, routes, telemetry};
+use crate::files::FileStore;
+use crate::{database, extract, jobs, routes, telemetry};
 
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 30;
 /// Covers the TLS handshake and the request head, which are slow on a weak mobile signal.
 const CLIENT_TIMEOUT: Duration = Duration::from_secs(20);
+/// Jobs have their own pool, so that a backlog of them delays no request.
+const JOB_POOL_SIZE: u32 = 2;
 const CORS_MAX_AGE_SECONDS: usize = 3600;
 
 /// Serves until SIGINT or SIGTERM, then lets the requests in progress finish.
 pub async fn serve(config: Config) -> Result<()> {
-    let pool = database::connect_and_migrate(config.database, config.database_pool_size).await?;
+    let file_store = FileStore::open(config.file_directory.clone())
+        .await
+        .with_context(|| format!("cannot write to FILE_DIRECTORY {:?}", config.file_directory))?;
+    database::migrate_database(&config.database).await?;
+    let pool = database::create_pool(config.database.clone(), config.database_pool_size);
     let shutdown = listen_for_shutdown()?;
+    let job_pool = database::create_pool(config.database.clone(), JOB_POOL_SIZE);
+    let workers = jobs::run_workers(job_pool, config.mail, file_store.clone(), shutdown.clone());
 
     let pool = web::Data::new(pool);
+    let file_store = web::Data::new(file_store);
     let token_codec = web::Data::new(TokenCodec::new(&config.jwt_secret)?);
     let password_hasher = web::Data::new(PasswordHasher::new()?);
 
     let server = HttpServer::new(move || {
         App::new()
             .app_data(pool.clone())
+            .app_data(file_store.clone())
             .app_data(token_codec.clone())
             .app_data(password_hasher.clone())
             .app_data(extract::create_query_config())
@@ -59,7 +70,9 @@ pub async fn serve(config: Config) -> Result<()> {
         tracing::info!("listening on {scheme}://{address}");
     }
 
-    server.run().await?;
+    let (server_result, workers_result) = tokio::join!(server.run(), workers);
+    server_result?;
+    workers_result?;
     tracing::info!("stopped");
     Ok(())
 }

@@ -11,7 +11,12 @@ pub fn load_server_config(certificate_path: &Path, key_path: &Path) -> Result<Se
         .with_context(|| format!("cannot read TLS_CERTIFICATE_PATH {certificate_path:?}"))?;
     let private_key = PrivateKeyDer::from_pem_file(key_path)
         .with_context(|| format!("cannot read TLS_PRIVATE_KEY_PATH {key_path:?}"))?;
-    ServerConfig::builder_with_provider(rustls::crypto::ring::default_provider().into())
+    #[allow(
+        deprecated,
+        reason = "ring lacks post-quantum key exchange, but SQLx and lettre use it"
+    )]
+    let provider = rustls::crypto::ring::default_provider();
+    ServerConfig::builder_with_provider(provider.into())
         .with_safe_default_protocol_versions()?
         .with_no_client_auth()
         .with_single_cert(certificates, private_key)

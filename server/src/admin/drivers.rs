@@ -12,7 +12,7 @@ use crate::pagination::{Page, PageQuery};
 use crate::validation::{parse_name, parse_optional_name};
 
 #[derive(Serialize, ToSchema)]
-struct DriverAccount {
+pub struct DriverAccount {
     id: Uuid,
     username: String,
     display_name: String,
@@ -104,6 +104,16 @@ pub async fn list_drivers(
     pool: web::Data<PgPool>,
     query: web::Query<PageQuery>,
 ) -> ApiResult<web::Json<Page<DriverAccount>>> {
+    find_driver_page(&pool, key.org_id, &query)
+        .await
+        .map(web::Json)
+}
+
+pub async fn find_driver_page(
+    pool: &PgPool,
+    org_id: Uuid,
+    query: &PageQuery,
+) -> ApiResult<Page<DriverAccount>> {
     let fetch_limit = query.get_fetch_limit()?;
     let drivers = sqlx::query_as!(
         DriverAccount,
@@ -112,15 +122,15 @@ pub async fn list_drivers(
          WHERE org_id = $1 AND ($2::uuid IS NULL OR id > $2)
          ORDER BY id
          LIMIT $3",
-        key.org_id,
+        org_id,
         query.parse_cursor::<Uuid>()?,
         fetch_limit,
     )
-    .fetch_all(pool.get_ref())
+    .fetch_all(pool)
     .await?;
-    Ok(web::Json(Page::new(drivers, fetch_limit, |driver| {
+    Ok(Page::new(drivers, fetch_limit, |driver| {
         driver.id.to_string()
-    })))
+    }))
 }
 
 /// Reads one driver.

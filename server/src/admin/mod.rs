@@ -5,6 +5,8 @@ mod drivers;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
+pub use self::drivers::{DriverAccount, find_driver_page};
+
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
         .service(drivers::create_driver)

@@ -10,7 +10,7 @@ use crate::error::{ApiError, ApiResult};
 use crate::extract::get_app_data;
 
 /// Tells a key from an access token, and lets secret scanners recognize one.
-const API_KEY_PREFIX: &str = "runsheet_";
+pub const API_KEY_PREFIX: &str = "runsheet_";
 
 #[derive(Clone, Copy, Debug, clap::ValueEnum)]
 pub enum ApiKeyRole {

@@ -1,6 +1,7 @@
 //! Drivers' sessions and organizations' API keys.
 
 mod api_key;
+mod driver_or_dispatch;
 mod identifier;
 mod login;
 mod password;
@@ -14,6 +15,7 @@ use actix_web_httpauth::headers::authorization::{Authorization, Bearer};
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use self::api_key::{AdminKey, ApiKeyRole, DispatchKey, issue_api_key};
+pub use self::driver_or_dispatch::DriverOrDispatch;
 pub use self::identifier::normalize_identifier;
 pub use self::login::Driver;
 pub use self::password::{PasswordHasher, check_new_password};

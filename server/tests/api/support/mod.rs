@@ -1,6 +1,8 @@
 mod accounts;
 mod app;
 mod database;
+mod files;
+mod proxy;
 mod request;
 mod server;
 
@@ -9,6 +11,8 @@ use std::time::Duration;
 pub use self::accounts::*;
 pub use self::app::*;
 pub use self::database::*;
+pub use self::files::*;
+pub use self::proxy::*;
 pub use self::request::*;
 pub use self::server::*;
 

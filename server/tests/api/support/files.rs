@@ -1,0 +1,44 @@
+use reqwest::multipart::{Form, Part};
+use reqwest::{RequestBuilder, StatusCode};
+use sha2::{Digest, Sha256};
+use uuid::Uuid;
+
+use super::{RequestExt, TestDriver, TestServer};
+
+pub const JPEG_BYTES: &[u8] = b"\xFF\xD8\xFF\xE0\x00\x10JFIF\x00\xFF\xD9";
+pub const PDF_BYTES: &[u8] = b"%PDF-1.7\n%%EOF\n";
+pub const SVG_BYTES: &[u8] =
+    br#"<svg xmlns="http://www.w3.org/2000/svg"><path d="M0 0L9 9"/></svg>"#;
+
+pub fn compute_sha256(content: &[u8]) -> String {
+    hex::encode(Sha256::digest(content))
+}
+
+pub fn build_upload_form(id: Uuid, sha256: &str, content: &[u8]) -> Form {
+    Form::new()
+        .text("id", id.to_string())
+        .text("sha256", sha256.to_owned())
+        .part("file", Part::bytes(content.to_vec()).file_name("upload"))
+}
+
+impl TestServer {
+    pub fn build_upload_request(
+        &self,
+        driver: &TestDriver,
+        id: Uuid,
+        content: &[u8],
+    ) -> RequestBuilder {
+        let form = build_upload_form(id, &compute_sha256(content), content);
+        self.post("/files")
+            .bearer_auth(&driver.access_token)
+            .multipart(form)
+    }
+
+    pub async fn upload_file(&self, driver: &TestDriver, content: &[u8]) -> Uuid {
+        let id = Uuid::new_v4();
+        self.build_upload_request(driver, id, content)
+            .expect_json(StatusCode::OK)
+            .await;
+        id
+    }
+}
