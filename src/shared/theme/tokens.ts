@@ -33,7 +33,7 @@ const lightColors = {
   ink: '#14306B',
   viewfinder: '#111820',
   onViewfinder: '#FFFFFF',
-  scrim: '#00000099',
+  scrim: '#080C1080',
 };
 
 export type ColorName = keyof typeof lightColors;
@@ -95,6 +95,9 @@ export const radii = {
 };
 export const touchTarget = {minimum: 48, primary: 56};
 export const PRESSED_OPACITY = 0.7;
+export const MAX_FONT_SCALE = 2;
+// The header does not scroll, so its text grows less than the content's.
+export const MAX_HEADER_FONT_SCALE = 1.4;
 
 // Each weight is its own family: Android picks another font when `fontWeight` is also set.
 export const fonts = {

@@ -1,5 +1,12 @@
 import {StyleSheet, View} from 'react-native';
-import {radii, spacing, touchTarget, useTheme, type Tone} from '@/shared/theme';
+import {
+  fonts,
+  radii,
+  spacing,
+  touchTarget,
+  useTheme,
+  type Tone,
+} from '@/shared/theme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -17,13 +24,16 @@ const DEFAULT_ICONS: Record<Tone, IconName> = {
 interface BannerProps {
   tone: Tone;
   message: string;
+  /** A part of `message` to draw in the code font. */
+  code?: string;
   icon?: IconName;
   action?: {label: string; onPress(): void};
 }
 
 /** An inline message that screen readers announce. A new `key` announces the same text again. */
-export function Banner({tone, message, icon, action}: BannerProps) {
+export function Banner({tone, message, code, icon, action}: BannerProps) {
   const {colors} = useTheme();
+  const codeIndex = code ? message.indexOf(code) : -1;
   useAnnouncement(message);
 
   return (
@@ -36,7 +46,17 @@ export function Banner({tone, message, icon, action}: BannerProps) {
           variant="detailStrong"
           color={tone}
           style={styles.message}>
-          {message}
+          {code && codeIndex >= 0 ? (
+            <>
+              {message.slice(0, codeIndex)}
+              <Text variant="detailStrong" color={tone} style={styles.code}>
+                {code}
+              </Text>
+              {message.slice(codeIndex + code.length)}
+            </>
+          ) : (
+            message
+          )}
         </Text>
         {action && (
           <Touchable onPress={() => action.onPress()} style={styles.action}>
@@ -77,5 +97,6 @@ const styles = StyleSheet.create({
     minHeight: touchTarget.minimum,
     marginVertical: -10,
   },
+  code: {fontFamily: fonts.mono},
   actionLabel: {textDecorationLine: 'underline'},
 });

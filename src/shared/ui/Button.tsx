@@ -1,10 +1,13 @@
 import {
   ActivityIndicator,
   StyleSheet,
+  useWindowDimensions,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import {
+  MAX_FONT_SCALE,
+  MAX_HEADER_FONT_SCALE,
   radii,
   spacing,
   touchTarget,
@@ -54,6 +57,8 @@ export function Button({
   style,
 }: ButtonProps) {
   const {colors} = useTheme();
+  // With large text, the label needs the icon's width.
+  const hasRoomForIcon = useWindowDimensions().fontScale < 1.5;
   const {foreground, background} = isDisabled
     ? DISABLED_COLORS
     : VARIANT_COLORS[variant];
@@ -67,12 +72,18 @@ export function Button({
       style={[
         styles.button,
         isProminent && styles.prominent,
+        variant === 'header' && styles.header,
         background && {backgroundColor: colors[background]},
         style,
       ]}>
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isBusy && <Icon name={icon} size={22} color={foreground} />}
+      {icon && hasRoomForIcon && !isBusy && (
+        <Icon name={icon} size={22} color={foreground} />
+      )}
       <Text
+        maxFontSizeMultiplier={
+          variant === 'header' ? MAX_HEADER_FONT_SCALE : MAX_FONT_SCALE
+        }
         isCentered
         variant={isProminent ? 'button' : 'bodyStrong'}
         color={foreground}>
@@ -94,5 +105,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
+  header: {paddingHorizontal: spacing.md},
   prominent: {minHeight: touchTarget.primary, borderRadius: radii.card},
 });

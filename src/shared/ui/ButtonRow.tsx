@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   cell: {
     flexGrow: 1,
-    minWidth: '40%',
+    minWidth: '47%',
     maxWidth: '100%',
     justifyContent: 'center',
   },

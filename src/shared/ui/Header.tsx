@@ -2,13 +2,23 @@ import type {PropsWithChildren, ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTranslation} from '@/shared/i18n';
-import {createStyles, spacing, touchTarget} from '@/shared/theme';
+import {
+  createStyles,
+  MAX_HEADER_FONT_SCALE,
+  spacing,
+  touchTarget,
+} from '@/shared/theme';
 import {IconButton} from './IconButton';
 import {Text, type TextProps} from './Text';
 
-/** Text on the header. The header does not scroll, so its text grows less than the content's. */
 export function HeaderText(props: TextProps) {
-  return <Text color="onHeader" maxFontSizeMultiplier={1.4} {...props} />;
+  return (
+    <Text
+      color="onHeader"
+      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      {...props}
+    />
+  );
 }
 
 interface HeaderProps extends PropsWithChildren {

@@ -4,6 +4,7 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 import {
+  MAX_FONT_SCALE,
   typography,
   useTheme,
   type ColorName,
@@ -27,7 +28,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
         styles.text,

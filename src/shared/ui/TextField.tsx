@@ -5,6 +5,7 @@ import {
   fonts,
   radii,
   spacing,
+  MAX_FONT_SCALE,
   typography,
   useTheme,
 } from '@/shared/theme';
@@ -62,7 +63,7 @@ export function TextField({
           placeholder={isLabelInside ? label : undefined}
           placeholderTextColor={colors.textSecondary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);

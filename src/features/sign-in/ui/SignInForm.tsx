@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useTranslation} from '@/shared/i18n';
 import {spacing} from '@/shared/theme';
 import {
@@ -12,7 +12,7 @@ import {
 } from '@/shared/ui';
 import {useSignInForm, type FieldName} from '../model/useSignInForm';
 
-export function SignInForm() {
+export function SignInForm({onErrorShown}: {onErrorShown(): void}) {
   const {t} = useTranslation('signIn');
   const {
     values,
@@ -75,7 +75,11 @@ export function SignInForm() {
           />
         }
       />
-      {error && <Banner tone="danger" message={t(`error.${error}`)} />}
+      {error && (
+        <View onLayout={onErrorShown}>
+          <Banner tone="danger" message={t(`error.${error}`)} />
+        </View>
+      )}
       <Button label={t('submit')} isBusy={isSubmitting} onPress={submitForm} />
     </Card>
   );

@@ -1,5 +1,9 @@
+import {useRef} from 'react';
 import {View} from 'react-native';
-import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTranslation} from '@/shared/i18n';
 import {createStyles, spacing, touchTarget} from '@/shared/theme';
@@ -14,11 +18,13 @@ export function SignInScreen() {
   const {t} = useTranslation(['signIn', 'common']);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   return (
     <View style={styles.screen}>
       <View style={[styles.statusBar, {height: insets.top}]} />
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bounces={false}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
@@ -33,7 +39,7 @@ export function SignInScreen() {
           </View>
         </View>
         <View style={styles.content}>
-          <SignInForm />
+          <SignInForm onErrorShown={() => scrollRef.current?.scrollToEnd()} />
           <Text isCentered variant="detail" color="textSecondary">
             {t('help')}
           </Text>

@@ -3,6 +3,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {getStopTitle} from '@/entities/stop/model/getStopTitle';
 import {NavigateButton} from '@/entities/stop/ui/StopButtons';
+import {useArrive} from '@/entities/stop/ui/useArrive';
 import {useHoldLabel} from '@/entities/stop/ui/useHoldLabel';
 import {
   useWindowCountdown,
@@ -35,7 +36,9 @@ export const NextStopCard = memo(function NextStopCard({
 }: NextStopCardProps) {
   const stop = useWork(state => state.stops.get(stopId));
 
-  return stop ? <NextStopContent stop={stop} isRunning={isRunning} /> : null;
+  return stop ? (
+    <NextStopContent key={stopId} stop={stop} isRunning={isRunning} />
+  ) : null;
 });
 
 function NextStopContent({stop, isRunning}: {stop: Stop; isRunning: boolean}) {
@@ -48,6 +51,7 @@ function NextStopContent({stop, isRunning}: {stop: Stop; isRunning: boolean}) {
   );
   const title = getStopTitle(stop);
   const openStop = () => navigation.navigate('StopFlow', {stopId: stop.id});
+  const {arrive, startRunSheet} = useArrive(stop, openStop);
   // Before the run, Start run is the screen's primary action.
   const buttonProps = {
     variant: isRunning ? 'primary' : 'tonal',
@@ -95,7 +99,7 @@ function NextStopContent({stop, isRunning}: {stop: Stop; isRunning: boolean}) {
             {...buttonProps}
             icon="map-marker-check"
             label={t('nextStop.arrive')}
-            onPress={openStop}
+            onPress={arrive}
           />
         ) : (
           <Button
@@ -105,6 +109,7 @@ function NextStopContent({stop, isRunning}: {stop: Stop; isRunning: boolean}) {
           />
         )}
       </ButtonRow>
+      {startRunSheet}
     </Card>
   );
 }

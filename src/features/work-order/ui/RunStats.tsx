@@ -1,11 +1,13 @@
 import type {PropsWithChildren} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useRunTime} from '@/entities/work-order/model/useRunTime';
 import type {WorkOrder} from '@/shared/api/types';
 import {formatDuration, useFormatter} from '@/shared/format';
 import {useTranslation} from '@/shared/i18n';
 import {createStyles, radii, spacing} from '@/shared/theme';
 import {HeaderText} from '@/shared/ui';
+
+const MIN_WIDTH_FOR_LARGE_VALUES = 360;
 
 /** The run's times in the header. `children` is the button beside them. */
 export function RunStats({
@@ -29,7 +31,7 @@ export function RunStats({
         label={t('run.planned')}
         value={formatDuration(workOrder.planned_minutes)}
       />
-      {children}
+      {children && <View style={styles.button}>{children}</View>}
     </View>
   );
 }
@@ -55,6 +57,9 @@ interface StatProps {
 
 function Stat({label, value, isWarning}: StatProps) {
   const styles = useStyles();
+  const {width, fontScale} = useWindowDimensions();
+  const valueVariant =
+    width / fontScale < MIN_WIDTH_FOR_LARGE_VALUES ? 'cardTitle' : 'heading';
   const color = isWarning ? 'warning' : 'onHeader';
 
   return (
@@ -67,7 +72,7 @@ function Stat({label, value, isWarning}: StatProps) {
         <HeaderText variant="detail" color={color}>
           {label}
         </HeaderText>
-        <HeaderText variant="heading" color={color}>
+        <HeaderText variant={valueVariant} color={color}>
           {value}
         </HeaderText>
       </View>
@@ -82,7 +87,9 @@ const useStyles = createStyles(colors => ({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  stat: {flexGrow: 1, alignItems: 'flex-start'},
+  // The stats take nearly all the spare width, so the button grows only on a line of its own.
+  stat: {flexGrow: 100, alignItems: 'flex-start'},
+  button: {flexGrow: 1},
   warning: {
     marginLeft: -spacing.xs,
     marginVertical: -2,

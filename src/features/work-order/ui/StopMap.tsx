@@ -11,7 +11,7 @@ import {useTranslation} from '@/shared/i18n';
 import type {Coordinates, MapMarker} from '@/shared/platform';
 import {usePlatform} from '@/shared/platform/PlatformContext';
 import {createStyles, spacing, useTheme} from '@/shared/theme';
-import {Banner, Button, CardRow, EmptyState} from '@/shared/ui';
+import {Banner, CardRow, EmptyState} from '@/shared/ui';
 import {useNextStopId} from '../model/useNextStopId';
 import {StopMarker} from './StopMarker';
 import {StopRow} from './StopRow';
@@ -68,15 +68,15 @@ export function StopMap({workOrderId, onShowList}: StopMapProps) {
           icon="map-marker-off-outline"
           title={t('map.unavailable')}
           description={t(`map.${reason}`)}
-          action={{label: t('map.backToList'), onPress: onShowList}}
+          action={
+            reason === 'failed'
+              ? {
+                  label: t('common:retry'),
+                  onPress: () => setLoadStatus('loading'),
+                }
+              : {label: t('map.backToList'), onPress: onShowList}
+          }
         />
-        {reason === 'failed' && (
-          <Button
-            variant="text"
-            label={t('common:retry')}
-            onPress={() => setLoadStatus('loading')}
-          />
-        )}
       </ScrollView>
     );
   }

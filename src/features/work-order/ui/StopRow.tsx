@@ -37,10 +37,7 @@ function StopRowContent({stop, isNext}: {stop: Stop; isNext: boolean}) {
     <ListRow
       leading={<StopKindTile stop={stop} />}
       title={joinDetails(String(stop.seq), title)}
-      subtitle={joinDetails(
-        title !== stop.address && stop.address,
-        stop.closed_at ? formatTime(stop.closed_at) : windowText,
-      )}
+      subtitle={stop.closed_at ? formatTime(stop.closed_at) : windowText}
       trailing={
         <StopStatusBadge
           status={isNext && stop.status === 'pending' ? 'next' : stop.status}
@@ -53,6 +50,11 @@ function StopRowContent({stop, isNext}: {stop: Stop; isNext: boolean}) {
         </Text>
       )}
       {!isNext && <WindowWarning stop={stop} />}
+      {title !== stop.address && (
+        <Text variant="detail" color="textSecondary">
+          {stop.address}
+        </Text>
+      )}
     </ListRow>
   );
 }
