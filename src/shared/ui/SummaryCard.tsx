@@ -11,7 +11,12 @@ interface SummaryCardProps extends StatusAppearance {
 }
 
 /** Heads a confirmation or a finished task. */
-export function SummaryCard({icon, tone, title, description}: SummaryCardProps) {
+export function SummaryCard({
+  icon,
+  tone,
+  title,
+  description,
+}: SummaryCardProps) {
   return (
     <Card isFeatured style={styles.card}>
       <IconTile isLarge icon={icon} tone={tone} />

@@ -6,7 +6,11 @@ import {usePlatform} from '@/shared/platform/PlatformContext';
 import {useCameraPermission} from '@/shared/platform/useCameraPermission';
 import {Banner} from '@/shared/ui';
 import {createReadFilter} from '../model/createReadFilter';
-import {findCodeError, type CodeError, type ScanInput} from '../model/scanEvent';
+import {
+  findCodeError,
+  type CodeError,
+  type ScanInput,
+} from '../model/scanEvent';
 import {CodeField} from './CodeField';
 import type {SequencedScanFeedback} from './useScanFeedback';
 import {Viewfinder} from './Viewfinder';

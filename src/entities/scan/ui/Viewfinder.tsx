@@ -21,7 +21,8 @@ export function Viewfinder({
 
   // Android's camera stops decoding once another screen has covered it.
   return (
-    <View style={[styles.viewfinder, {height: height * WINDOW_HEIGHT_FRACTION}]}>
+    <View
+      style={[styles.viewfinder, {height: height * WINDOW_HEIGHT_FRACTION}]}>
       {hasPermission && isFocused && <LiveCamera {...events} />}
     </View>
   );

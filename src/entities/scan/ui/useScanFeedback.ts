@@ -31,5 +31,5 @@ export function useScanFeedback() {
     }));
   }
 
-  return {feedback, showFeedback, clearFeedback: () => setFeedback(null)};
+  return {feedback, showFeedback};
 }

@@ -4,7 +4,10 @@ import {
   type PieceCounts,
 } from '@/entities/piece/model/pieceCounts';
 import {listUnseatedPieces} from '@/entities/piece/model/seats';
-import {listStopPieces, type StopPiece} from '@/entities/piece/model/stopPieces';
+import {
+  listStopPieces,
+  type StopPiece,
+} from '@/entities/piece/model/stopPieces';
 import {listDocuments} from '@/entities/work/model/selectors';
 import type {WorkState} from '@/entities/work/model/workState';
 import type {PaperworkDoc, Stop} from '@/shared/api/types';

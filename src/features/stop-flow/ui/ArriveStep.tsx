@@ -36,7 +36,12 @@ export function ArriveStep({
 
   const mainButton =
     holdLabel && hasArrived ? (
-      <Button isDisabled icon="lock" label={t('arrive.locked')} onPress={arrive} />
+      <Button
+        isDisabled
+        icon="lock"
+        label={t('arrive.locked')}
+        onPress={arrive}
+      />
     ) : (
       <Button
         icon={hasArrived ? undefined : 'map-marker-check'}
@@ -52,7 +57,11 @@ export function ArriveStep({
         <>
           {mainButton}
           {!holdLabel && (
-            <Button variant="text" label={t('refusal.open')} onPress={onRefuse} />
+            <Button
+              variant="text"
+              label={t('refusal.open')}
+              onPress={onRefuse}
+            />
           )}
         </>
       }>

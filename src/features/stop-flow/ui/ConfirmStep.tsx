@@ -49,7 +49,9 @@ export function ConfirmStep({
         refusalReason={isRefused ? outcome.reason : null}
       />
       <Text isCentered variant="detail" color="textSecondary">
-        {t('confirm.consequence', {outcome: t(`stop:status.${outcome.status}`)})}
+        {t('confirm.consequence', {
+          outcome: t(`stop:status.${outcome.status}`),
+        })}
       </Text>
     </Screen>
   );

@@ -40,7 +40,9 @@ export function ExtraPieceSheet({
         label={t('extra.note')}
         value={note}
         onChangeText={text => setDraft({code, note: text})}
-        error={isTooLong ? t('extra.tooLong', {maximum: MAX_NOTE_LENGTH}) : null}
+        error={
+          isTooLong ? t('extra.tooLong', {maximum: MAX_NOTE_LENGTH}) : null
+        }
         returnKeyType="done"
       />
     </ConfirmSheet>

@@ -27,7 +27,11 @@ export function PieceRow({stopPiece, ...rowProps}: PieceRowProps) {
       )}
       trailing={
         isNotPickedUp ? (
-          <StatusBadge icon="alert" tone="warning" label={t('scan.notPickedUp')} />
+          <StatusBadge
+            icon="alert"
+            tone="warning"
+            label={t('scan.notPickedUp')}
+          />
         ) : (
           seat && <SeatBadge label={seat.label} />
         )

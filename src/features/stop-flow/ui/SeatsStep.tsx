@@ -76,7 +76,8 @@ export function SeatsStep({flow, header}: StepProps) {
             <StepTitle
               title={t('seats.title')}
               detail={t('seats.count', {
-                seatedCount: pieces.length - flow.progress.unseatedPieces.length,
+                seatedCount:
+                  pieces.length - flow.progress.unseatedPieces.length,
                 total: pieces.length,
               })}
             />

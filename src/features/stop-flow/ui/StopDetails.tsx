@@ -16,7 +16,9 @@ export function StopDetails({progress}: {progress: StopProgress}) {
   const warningTone = countdown?.warningTone;
 
   function describePieces() {
-    const seatLabels = [...new Set(pieces.flatMap(({seat}) => seat?.label ?? []))];
+    const seatLabels = [
+      ...new Set(pieces.flatMap(({seat}) => seat?.label ?? [])),
+    ];
     const lastSeat = seatLabels.pop();
     const count = pieces.filter(({isNotPickedUp}) => isNotPickedUp).length;
     return joinDetails(

@@ -36,10 +36,16 @@ export function StopFacts({progress, refusalReason}: StopFactsProps) {
         />
       )}
       {stop.arrived_at && (
-        <ValueRow label={t('facts.arrived')} value={formatTime(stop.arrived_at)} />
+        <ValueRow
+          label={t('facts.arrived')}
+          value={formatTime(stop.arrived_at)}
+        />
       )}
       {stop.closed_at && (
-        <ValueRow label={t('facts.closed')} value={formatTime(stop.closed_at)} />
+        <ValueRow
+          label={t('facts.closed')}
+          value={formatTime(stop.closed_at)}
+        />
       )}
       <ValueRow
         label={t('facts.pieces')}
@@ -47,7 +53,10 @@ export function StopFacts({progress, refusalReason}: StopFactsProps) {
         valueColor={!refusalReason && missingCount > 0 ? 'warning' : 'text'}
       />
       {signerNames.size > 0 && (
-        <ValueRow label={t('facts.signedBy')} value={[...signerNames].join(', ')} />
+        <ValueRow
+          label={t('facts.signedBy')}
+          value={[...signerNames].join(', ')}
+        />
       )}
       <ValueRow
         label={t('steps.paperwork')}

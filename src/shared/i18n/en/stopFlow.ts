@@ -8,11 +8,19 @@ export const stopFlow = {
   extraCount_other: '{{count}} extra',
   documentCount_one: '{{count}} document',
   documentCount_other: '{{count}} documents',
-  steps: {arrive: 'Arrive', scan: 'Scan', seats: 'Seats', paperwork: 'Paperwork', outcome: 'Outcome', confirm: 'Confirm'},
+  steps: {
+    arrive: 'Arrive',
+    scan: 'Scan',
+    seats: 'Seats',
+    paperwork: 'Paperwork',
+    outcome: 'Outcome',
+    confirm: 'Confirm',
+  },
   runOffer: {
     start: {title: 'Start run {{number}}?', confirm: 'Start run and arrive'},
     resume: {title: 'Resume run {{number}}?', confirm: 'Resume run and arrive'},
-    description: 'While a run is on, its time counts and dispatch sees your location.',
+    description:
+      'While a run is on, its time counts and dispatch sees your location.',
     decline: 'Arrive only',
   },
   arrive: {
@@ -25,7 +33,8 @@ export const stopFlow = {
     notPickedUp_one: '{{count}} not picked up',
     notPickedUp_other: '{{count}} not picked up',
     note: 'Note from dispatch',
-    holdExplanation: 'You can record your arrival, but scanning stays locked until the pickup is collected or dispatch releases this stop.',
+    holdExplanation:
+      'You can record your arrival, but scanning stays locked until the pickup is collected or dispatch releases this stop.',
     locked: 'Scanning is locked',
   },
   scan: {
@@ -46,7 +55,8 @@ export const stopFlow = {
   extra: {
     add: 'Add as extra',
     title: 'Add {{code}} as extra?',
-    description: "It goes on the receipt with your note. It doesn't replace a missing piece.",
+    description:
+      "It goes on the receipt with your note. It doesn't replace a missing piece.",
     note: 'Note (required)',
     tooLong: 'Shorten the note to {{maximum}} characters.',
     confirm: 'Add piece',
@@ -65,7 +75,8 @@ export const stopFlow = {
     count: '{{seatedCount}} of {{total}} seated',
     inVehicle: 'Seats in {{vehicle}}',
     full: 'Full',
-    overCapacity: '{{seat}} holds {{capacity}} and would be over. You can still use it.',
+    overCapacity:
+      '{{seat}} holds {{capacity}} and would be over. You can still use it.',
     assign_one: 'Put {{count}} piece in {{seat}}',
     assign_other: 'Put {{count}} pieces in {{seat}}',
     chooseSeat_one: 'Choose a seat for {{count}} piece',
@@ -74,8 +85,14 @@ export const stopFlow = {
     selectAll: 'Select all pieces',
     clear: 'Clear selection',
     skip: 'Continue without seats',
-    noSeats: {title: 'No seats in this vehicle', description: 'There is nothing to assign. Continue to paperwork.'},
-    noPieces: {title: 'Nothing to seat', description: 'Pieces appear here once you scan them.'},
+    noSeats: {
+      title: 'No seats in this vehicle',
+      description: 'There is nothing to assign. Continue to paperwork.',
+    },
+    noPieces: {
+      title: 'Nothing to seat',
+      description: 'Pieces appear here once you scan them.',
+    },
   },
   paperwork: {skip: 'Continue without paperwork'},
   outcome: {
@@ -90,20 +107,46 @@ export const stopFlow = {
     needsPaperwork: 'Add a signature, document or photo first',
     nothingShort: 'Nothing is short. Undo a scan if a piece stayed behind.',
     noPaperwork: 'no paperwork',
-    refused: {pickup: 'Nothing was collected', delivery: 'Nothing was handed over'},
+    refused: {
+      pickup: 'Nothing was collected',
+      delivery: 'Nothing was handed over',
+    },
   },
   refusal: {
     open: "Can't complete this stop",
     title: 'Why was it refused?',
     description: 'Dispatch sees this reason.',
     confirm: 'Mark refused',
-    presets: {damaged: 'Damaged', closed: 'Closed', nobodyThere: 'Nobody there', noAccess: 'No access', wrongAddress: 'Wrong address'},
+    presets: {
+      damaged: 'Damaged',
+      closed: 'Closed',
+      nobodyThere: 'Nobody there',
+      noAccess: 'No access',
+      wrongAddress: 'Wrong address',
+    },
   },
   confirm: {
-    title: {completed: 'Ready to complete', partial: 'Close as partial', refused: 'Close as refused'},
+    title: {
+      completed: 'Ready to complete',
+      partial: 'Close as partial',
+      refused: 'Close as refused',
+    },
     consequence: 'Confirm closes this stop as {{outcome}}.',
   },
-  facts: {reason: 'Reason', arrived: 'Arrived', closed: 'Closed', pieces: 'Pieces', signedBy: 'Signed by', noDocuments: 'None'},
-  lineStatus: {confirmed: 'Confirmed', short: 'Short', returned: 'Returned', not_collected: 'Not collected', extra: 'Extra'},
-  summary: {openReceipt: 'Open receipt'},
+  facts: {
+    reason: 'Reason',
+    arrived: 'Arrived',
+    closed: 'Closed',
+    pieces: 'Pieces',
+    signedBy: 'Signed by',
+    noDocuments: 'None',
+  },
+  lineStatus: {
+    confirmed: 'Confirmed',
+    short: 'Short',
+    returned: 'Returned',
+    not_collected: 'Not collected',
+    extra: 'Extra',
+  },
+  summary: {openReceipt: 'Open receipt', noReceipt: 'No receipt'},
 };

@@ -11,6 +11,7 @@ export const scan: typeof english = {
   cameraFailed: 'La cámara no inició. Aún puedes escribir los códigos.',
   codeError: {
     empty: 'Primero escribe un código.',
-    tooLong: 'No es un código de etiqueta: tiene más de {{maximum}} caracteres.',
+    tooLong:
+      'No es un código de etiqueta: tiene más de {{maximum}} caracteres.',
   },
 };

@@ -10,11 +10,25 @@ export const stopFlow: typeof english = {
   extraCount_other: '{{count}} adicionales',
   documentCount_one: '{{count}} documento',
   documentCount_other: '{{count}} documentos',
-  steps: {arrive: 'Llegada', scan: 'Escaneo', seats: 'Lugares', paperwork: 'Papeles', outcome: 'Resultado', confirm: 'Confirmar'},
+  steps: {
+    arrive: 'Llegada',
+    scan: 'Escaneo',
+    seats: 'Lugares',
+    paperwork: 'Papeles',
+    outcome: 'Resultado',
+    confirm: 'Confirmar',
+  },
   runOffer: {
-    start: {title: '¿Iniciar el recorrido {{number}}?', confirm: 'Iniciar y llegar'},
-    resume: {title: '¿Reanudar el recorrido {{number}}?', confirm: 'Reanudar y llegar'},
-    description: 'Durante un recorrido se cuenta el tiempo y despacho ve tu ubicación.',
+    start: {
+      title: '¿Iniciar el recorrido {{number}}?',
+      confirm: 'Iniciar y llegar',
+    },
+    resume: {
+      title: '¿Reanudar el recorrido {{number}}?',
+      confirm: 'Reanudar y llegar',
+    },
+    description:
+      'Durante un recorrido se cuenta el tiempo y despacho ve tu ubicación.',
     decline: 'Solo llegar',
   },
   arrive: {
@@ -27,7 +41,8 @@ export const stopFlow: typeof english = {
     notPickedUp_one: '{{count}} no recogida',
     notPickedUp_other: '{{count}} no recogidas',
     note: 'Nota de despacho',
-    holdExplanation: 'Puedes registrar tu llegada, pero no escanear hasta que se haga la recogida o despacho libere esta parada.',
+    holdExplanation:
+      'Puedes registrar tu llegada, pero no escanear hasta que se haga la recogida o despacho libere esta parada.',
     locked: 'Escaneo bloqueado',
   },
   scan: {
@@ -41,14 +56,16 @@ export const stopFlow: typeof english = {
     scanned: 'Escaneada',
     notScanned: 'Sin escanear',
     notPickedUp: 'No recogida',
-    noPieces: 'Despacho no indicó piezas. Escanea una etiqueta para agregarla como adicional.',
+    noPieces:
+      'Despacho no indicó piezas. Escanea una etiqueta para agregarla como adicional.',
     continueMissing_one: 'Continuar con {{count}} faltante',
     continueMissing_other: 'Continuar con {{count}} faltantes',
   },
   extra: {
     add: 'Agregar como adicional',
     title: '¿Agregar {{code}} como adicional?',
-    description: 'Aparece en el recibo con tu nota. No reemplaza una pieza faltante.',
+    description:
+      'Aparece en el recibo con tu nota. No reemplaza una pieza faltante.',
     note: 'Nota (obligatoria)',
     tooLong: 'Acorta la nota a {{maximum}} caracteres.',
     confirm: 'Agregar pieza',
@@ -67,7 +84,8 @@ export const stopFlow: typeof english = {
     count: '{{seatedCount}} de {{total}} con lugar',
     inVehicle: 'Lugares en {{vehicle}}',
     full: 'Lleno',
-    overCapacity: '{{seat}} admite {{capacity}} y se excedería. Aún puedes usarlo.',
+    overCapacity:
+      '{{seat}} admite {{capacity}} y se excedería. Aún puedes usarlo.',
     assign_one: 'Poner {{count}} pieza en {{seat}}',
     assign_other: 'Poner {{count}} piezas en {{seat}}',
     chooseSeat_one: 'Elige lugar para {{count}} pieza',
@@ -76,8 +94,14 @@ export const stopFlow: typeof english = {
     selectAll: 'Seleccionar todas',
     clear: 'Quitar la selección',
     skip: 'Continuar sin lugares',
-    noSeats: {title: 'Este vehículo no tiene lugares', description: 'No hay nada que asignar. Continúa con los papeles.'},
-    noPieces: {title: 'Nada que acomodar', description: 'Las piezas aparecen aquí cuando las escaneas.'},
+    noSeats: {
+      title: 'Este vehículo no tiene lugares',
+      description: 'No hay nada que asignar. Continúa con los papeles.',
+    },
+    noPieces: {
+      title: 'Nada que acomodar',
+      description: 'Las piezas aparecen aquí cuando las escaneas.',
+    },
   },
   paperwork: {skip: 'Continuar sin papeles'},
   outcome: {
@@ -99,13 +123,36 @@ export const stopFlow: typeof english = {
     title: '¿Por qué se rechazó?',
     description: 'Despacho verá este motivo.',
     confirm: 'Marcar rechazada',
-    presets: {damaged: 'Dañado', closed: 'Cerrado', nobodyThere: 'No hay nadie', noAccess: 'Sin acceso', wrongAddress: 'Dirección incorrecta'},
+    presets: {
+      damaged: 'Dañado',
+      closed: 'Cerrado',
+      nobodyThere: 'No hay nadie',
+      noAccess: 'Sin acceso',
+      wrongAddress: 'Dirección incorrecta',
+    },
   },
   confirm: {
-    title: {completed: 'Lista para completar', partial: 'Cerrar como parcial', refused: 'Cerrar como rechazada'},
+    title: {
+      completed: 'Lista para completar',
+      partial: 'Cerrar como parcial',
+      refused: 'Cerrar como rechazada',
+    },
     consequence: 'Al confirmar, la parada se cierra como {{outcome}}.',
   },
-  facts: {reason: 'Motivo', arrived: 'Llegada', closed: 'Cierre', pieces: 'Piezas', signedBy: 'Firmó', noDocuments: 'Ninguno'},
-  lineStatus: {confirmed: 'Confirmada', short: 'Faltante', returned: 'Devuelta', not_collected: 'No recogida', extra: 'Adicional'},
-  summary: {openReceipt: 'Abrir recibo'},
+  facts: {
+    reason: 'Motivo',
+    arrived: 'Llegada',
+    closed: 'Cierre',
+    pieces: 'Piezas',
+    signedBy: 'Firmó',
+    noDocuments: 'Ninguno',
+  },
+  lineStatus: {
+    confirmed: 'Confirmada',
+    short: 'Faltante',
+    returned: 'Devuelta',
+    not_collected: 'No recogida',
+    extra: 'Adicional',
+  },
+  summary: {openReceipt: 'Abrir recibo', noReceipt: 'Sin recibo'},
 };
