@@ -61,7 +61,6 @@ export const paperwork = {
     title: 'Place signature',
     subtitle: 'Drag to move. Pinch to resize.',
     box: 'Signature position',
-    handle: 'Resize handle',
     size: 'Size',
     smaller: 'Smaller',
     larger: 'Larger',
@@ -104,13 +103,15 @@ export const paperwork = {
     scanAgain: 'Scan again',
     photographAgain: 'Take a new photo',
     goneTitle: 'This document is no longer here',
-    goneDescription: 'Dispatch changed its stop. What you captured is kept.',
   },
   viewer: {
     title: 'PDF',
     share: 'Share',
     shareFailed: "Couldn't share the PDF. Try again.",
     failedTitle: "Couldn't open the PDF",
+    conversionFailed:
+      'Nothing is lost. Free up space on the phone and try again.',
+    downloadFailed: "It isn't on this phone. Connect to download it.",
     displayFailed: "The PDF can't be shown here, but you can still share it.",
   },
 };

@@ -63,7 +63,6 @@ export const paperwork: typeof english = {
     title: 'Colocar firma',
     subtitle: 'Arrastra para mover. Pellizca para ajustar.',
     box: 'Posición de la firma',
-    handle: 'Control de tamaño',
     size: 'Tamaño',
     smaller: 'Más pequeña',
     larger: 'Más grande',
@@ -107,14 +106,15 @@ export const paperwork: typeof english = {
     scanAgain: 'Escanear de nuevo',
     photographAgain: 'Tomar otra foto',
     goneTitle: 'Este documento ya no está aquí',
-    goneDescription:
-      'Despacho cambió su parada. Lo que capturaste se conserva.',
   },
   viewer: {
     title: 'PDF',
     share: 'Compartir',
     shareFailed: 'No se pudo compartir el PDF. Inténtalo de nuevo.',
     failedTitle: 'No se pudo abrir el PDF',
+    conversionFailed:
+      'No se perdió nada. Libera espacio en el teléfono e inténtalo de nuevo.',
+    downloadFailed: 'No está en este teléfono. Conéctate para descargarlo.',
     displayFailed: 'El PDF no se puede mostrar aquí, pero puedes compartirlo.',
   },
 };

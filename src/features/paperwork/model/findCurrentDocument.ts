@@ -1,0 +1,15 @@
+import type {WorkState} from '@/entities/work/model/workState';
+import type {PaperworkDoc} from '@/shared/api/types';
+
+/** Follows recaptures from `documentId` to the document that stands in its place. */
+export function findCurrentDocument(
+  state: WorkState,
+  documentId: string,
+): PaperworkDoc | undefined {
+  const replacement = [...state.documents.values()].find(
+    document => document.supersedes_id === documentId,
+  );
+  return replacement
+    ? findCurrentDocument(state, replacement.id)
+    : state.documents.get(documentId);
+}
