@@ -6,6 +6,10 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
 import {useSession} from '@/entities/session/model/SessionContext';
+import {DocumentScreen} from '@/features/paperwork/ui/DocumentScreen';
+import {PdfViewerScreen} from '@/features/paperwork/ui/PdfViewerScreen';
+import {PhotoCaptureScreen} from '@/features/paperwork/ui/PhotoCaptureScreen';
+import {SignatureScreen} from '@/features/paperwork/ui/SignatureScreen';
 import {SignInScreen} from '@/features/sign-in/ui/SignInScreen';
 import {WorkOrderScreen} from '@/features/work-order/ui/WorkOrderScreen';
 import type {StackParams} from '@/shared/navigation/routes';
@@ -45,6 +49,15 @@ export function RootNavigator() {
       <Stack.Navigator screenOptions={{headerShown: false}}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="WorkOrder" component={WorkOrderScreen} />
+        {/* A stroke from the screen's edge must not swipe the signature away. */}
+        <Stack.Screen
+          name="Signature"
+          component={SignatureScreen}
+          options={{gestureEnabled: false}}
+        />
+        <Stack.Screen name="Document" component={DocumentScreen} />
+        <Stack.Screen name="PdfViewer" component={PdfViewerScreen} />
+        <Stack.Screen name="PhotoCapture" component={PhotoCaptureScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,5 +1,6 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {ManifestScreen} from '@/features/manifest/ui/ManifestScreen';
+import {ReceiptsScreen} from '@/features/receipts/ui/ReceiptsScreen';
 import type {TabParams} from '@/shared/navigation/routes';
 import {TabBar} from './TabBar';
 
@@ -12,6 +13,7 @@ export function TabNavigator() {
       screenOptions={{headerShown: false}}
       tabBar={props => <TabBar {...props} />}>
       <Tab.Screen name="Manifest" component={ManifestScreen} />
+      <Tab.Screen name="Receipts" component={ReceiptsScreen} />
     </Tab.Navigator>
   );
 }
