@@ -10,9 +10,9 @@ import type {SignatureBox} from '@/shared/api/types';
 import {useTranslation} from '@/shared/i18n';
 import type {Drawing} from '@/shared/pdf/drawing';
 import {createStyles, spacing} from '@/shared/theme';
-import {Button, Header, MAX_HEADER_FONT_SCALE, Screen, Text} from '@/shared/ui';
+import {Button, Header, Screen, Text} from '@/shared/ui';
 import {PlacementCanvas} from './PlacementCanvas';
-import {PlacementControls} from './PlacementControls';
+import {MAX_PLACEMENT_FONT_SCALE, PlacementControls} from './PlacementControls';
 
 interface SignaturePlacementProps extends PropsWithChildren {
   header: ReactNode;
@@ -73,7 +73,7 @@ export function SignaturePlacement({
             isCentered
             variant="detail"
             color="textSecondary"
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_PLACEMENT_FONT_SCALE}
             style={styles.warning}>
             {t('placement.warning')}
           </Text>
