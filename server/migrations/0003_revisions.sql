@@ -63,29 +63,41 @@ CREATE FUNCTION is_outbox_transaction() RETURNS boolean
 LANGUAGE sql STABLE
 RETURN coalesce(current_setting('runsheet.is_outbox_transaction', true) = 'true', false);
 
--- Locks the sender, the drivers of the named rows, and the drivers of deliveries that are linked to
--- them, and returns their ids. Until commit, the plan and those drivers' rows cannot change.
-CREATE FUNCTION begin_outbox_transaction(sender_id uuid, row_ids uuid[]) RETURNS uuid[]
+-- Finds the work orders, stops and packing orders among named_target_ids, and above child_ids, that
+-- were ever assigned to the sender. Locks the sender, their current drivers and the drivers of the
+-- deliveries that are linked to them. Until commit, neither the plan nor those drivers' rows change.
+CREATE FUNCTION begin_outbox_transaction(
+    sender_id uuid, named_target_ids uuid[], child_ids uuid[], OUT target_ids uuid[], OUT driver_ids uuid[]
+)
 LANGUAGE plpgsql AS $$
 DECLARE
-    target_ids uuid[];
-    driver_ids uuid[];
+    affected_ids uuid[];
 BEGIN
     PERFORM set_config('runsheet.is_outbox_transaction', 'true', true),
         set_config('lock_timeout', '3s', true);
     PERFORM pg_advisory_xact_lock_shared(get_plan_lock_key());
 
-    target_ids := row_ids || ARRAY(SELECT id FROM stop WHERE linked_pickup_stop_id = ANY (row_ids));
+    IF cardinality(child_ids) > 0 THEN
+        named_target_ids := named_target_ids || ARRAY(
+            SELECT stop_id FROM piece WHERE id = ANY (child_ids)
+            UNION SELECT packing_order_id FROM packing_line WHERE id = ANY (child_ids)
+            UNION SELECT coalesce(stop_id, packing_order_id) FROM paperwork_doc WHERE id = ANY (child_ids)
+            UNION SELECT source_id FROM piece_receipt WHERE id = ANY (child_ids)
+        );
+    END IF;
+    target_ids := ARRAY(
+        SELECT target_id FROM assignment WHERE target_id = ANY (named_target_ids) AND driver_id = sender_id
+    );
+    affected_ids := target_ids || ARRAY(SELECT id FROM stop WHERE linked_pickup_stop_id = ANY (target_ids));
     driver_ids := sender_id || ARRAY(
         SELECT DISTINCT driver_id FROM assignment
-        WHERE target_id = ANY (target_ids) AND status <> 'reassigned' AND driver_id <> sender_id
+        WHERE target_id = ANY (affected_ids) AND status <> 'reassigned' AND driver_id <> sender_id
     );
     PERFORM FROM driver_revision WHERE driver_id = ANY (driver_ids) ORDER BY driver_id FOR NO KEY UPDATE;
 
     -- Only a SELECT FOR UPDATE by dispatch can block from here on. A timeout below the default
     -- deadlock_timeout makes this transaction the one that is aborted.
     PERFORM set_config('lock_timeout', '500ms', true);
-    RETURN driver_ids;
 END
 $$;
 

@@ -1,5 +1,7 @@
 //! Input limits. A `_LENGTH` counts Unicode code points.
 
+use std::ops::RangeInclusive;
+
 const MIB: usize = 1024 * 1024;
 
 pub const MAX_JSON_BODY_BYTES: usize = 64 * 1024;
@@ -11,6 +13,7 @@ pub const MAX_FILE_BYTES: usize = 25 * MIB;
 pub const MAX_DOCUMENT_PAGES: usize = 30;
 pub const MAX_CODE_LENGTH: usize = 512;
 pub const MAX_NOTE_LENGTH: usize = 2_000;
+pub const MIN_REASON_LENGTH: usize = 3;
 pub const MAX_NAME_LENGTH: usize = 200;
 pub const MAX_MANIFEST_STOPS: usize = 5_000;
 pub const MAX_MANIFEST_PIECES: usize = 50_000;
@@ -18,3 +21,5 @@ pub const MIN_PASSWORD_LENGTH: usize = 8;
 pub const MAX_PASSWORD_LENGTH: usize = 256;
 pub const DEFAULT_PAGE_SIZE: u32 = 100;
 pub const MAX_PAGE_SIZE: u32 = 1_000;
+/// The years that both RFC 3339 and PostgreSQL can express.
+pub const YEAR_RANGE: RangeInclusive<i32> = 1..=9999;

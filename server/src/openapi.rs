@@ -5,13 +5,17 @@ use utoipa::{OpenApi, ToSchema};
 use utoipa_actix_web::AppExt;
 
 use crate::error::ErrorBody;
+use crate::live::{ClientMessage, ServerMessage};
 use crate::routes::configure_routes;
 
 const SECURITY_SCHEME_NAMES: [&str; 3] = ["access_token", "admin_api_key", "dispatch_api_key"];
 
 /// Lists the schemas that no route refers to.
 #[derive(OpenApi)]
-#[openapi(info(title = "Runsheet API"), components(schemas(ErrorBody)))]
+#[openapi(
+    info(title = "Runsheet API"),
+    components(schemas(ErrorBody, ClientMessage, ServerMessage))
+)]
 struct BaseDocument;
 
 pub fn build_document() -> utoipa::openapi::OpenApi {

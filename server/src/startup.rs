@@ -13,7 +13,7 @@ use crate::auth::{PasswordHasher, TokenCodec};
 use crate::config::Config;
 use crate::error::{ApiError, ApiResult};
 use crate::files::FileStore;
-use crate::{database, extract, jobs, routes, telemetry};
+use crate::{database, extract, jobs, live, routes, telemetry};
 
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 30;
 /// Covers the TLS handshake and the request head, which are slow on a weak mobile signal.
@@ -33,6 +33,8 @@ pub async fn serve(config: Config) -> Result<()> {
     let job_pool = database::create_pool(config.database.clone(), JOB_POOL_SIZE);
     let workers = jobs::run_workers(job_pool, config.mail, file_store.clone(), shutdown.clone());
 
+    let hub = live::start_hub(pool.clone());
+    let socket_shutdown = web::Data::new(shutdown.clone());
     let pool = web::Data::new(pool);
     let file_store = web::Data::new(file_store);
     let token_codec = web::Data::new(TokenCodec::new(&config.jwt_secret)?);
@@ -41,6 +43,8 @@ pub async fn serve(config: Config) -> Result<()> {
     let server = HttpServer::new(move || {
         App::new()
             .app_data(pool.clone())
+            .app_data(hub.clone())
+            .app_data(socket_shutdown.clone())
             .app_data(file_store.clone())
             .app_data(token_codec.clone())
             .app_data(password_hasher.clone())

@@ -1,5 +1,7 @@
+use chrono::Datelike;
+
 use crate::error::{ApiError, ApiResult};
-use crate::limits::MAX_NAME_LENGTH;
+use crate::limits::{MAX_NAME_LENGTH, YEAR_RANGE};
 
 pub fn check_max_length(field: &str, value: &str, max_length: usize) -> ApiResult<()> {
     if value.chars().count() > max_length {
@@ -18,6 +20,25 @@ pub fn check_no_control_characters(field: &str, value: &str) -> ApiResult<()> {
         ))),
         None => Ok(()),
     }
+}
+
+/// Accepts any date or time that can be stored, because a device's clock may be far off.
+pub fn check_year(field: &str, value: impl Datelike) -> ApiResult<()> {
+    if !YEAR_RANGE.contains(&value.year()) {
+        return Err(ApiError::InvalidRequest(format!(
+            "{field}: the year must be in {YEAR_RANGE:?}"
+        )));
+    }
+    Ok(())
+}
+
+pub fn check_position(field: &str, lat: f64, lng: f64) -> ApiResult<()> {
+    if lat.abs() > 90.0 || lng.abs() > 180.0 {
+        return Err(ApiError::InvalidRequest(format!(
+            "{field}: latitude must be within ±90 and longitude within ±180, not {lat}, {lng}"
+        )));
+    }
+    Ok(())
 }
 
 /// Trims a required, single-line value.
