@@ -43,7 +43,7 @@ export function createAppProcess(
   }
 
   function addCrashPoints<Arguments extends unknown[], Result>(
-    call: (...values: Arguments) => Result,
+    call: (...values: Arguments) => Promise<Result>,
   ) {
     return async (...values: Arguments) => {
       await passCrashPoint();

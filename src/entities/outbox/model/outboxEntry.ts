@@ -26,6 +26,10 @@ export function isPending(entry: OutboxEntry): boolean {
   return entry.status === 'pending';
 }
 
+export function isRejected(entry: OutboxEntry): boolean {
+  return entry.status === 'rejected';
+}
+
 export function listDocumentFileIds(document: PaperworkDoc): string[] {
   return [
     ...document.page_paths,

@@ -1,4 +1,5 @@
 import type {OutboxSubject} from '@/entities/outbox/model/outboxEntry';
+import {getStopTitle} from '@/entities/stop/model/getStopTitle';
 import type {OutboxOperation} from '@/shared/api/types';
 import {getDocumentTargetId, type WorkState} from './workState';
 
@@ -30,19 +31,23 @@ function findSubjectId(
   }
 }
 
-/** Returns null when the row of `operation` has left `state`. */
+/** Describes the stop, work order or packing order `id`, or returns null when it has left `state`. */
+export function describeSubject(
+  state: WorkState,
+  id: string,
+): OutboxSubject | null {
+  const stop = state.stops.get(id);
+  if (stop) {
+    return {type: 'stop', id, seq: stop.seq, name: getStopTitle(stop)};
+  }
+  const order = state.workOrders.get(id) ?? state.packingOrders.get(id);
+  return order ? {type: 'order', id, name: order.number} : null;
+}
+
 export function findSubject(
   state: WorkState,
   operation: OutboxOperation,
 ): OutboxSubject | null {
   const id = findSubjectId(state, operation);
-  if (id === undefined) {
-    return null;
-  }
-  const stop = state.stops.get(id);
-  if (stop) {
-    return {type: 'stop', id, seq: stop.seq, name: stop.name ?? stop.address};
-  }
-  const order = state.workOrders.get(id) ?? state.packingOrders.get(id);
-  return order ? {type: 'order', id, name: order.number} : null;
+  return id === undefined ? null : describeSubject(state, id);
 }

@@ -74,26 +74,22 @@ test('a new snapshot keeps the identity of unchanged rows', async () => {
     stops: [buildStop(), buildStop({id: 'other'})],
   });
   const stop = phone.getState().work.stops.get('stop');
-  await phone
-    .getCore()
-    .work.storeSnapshot(
-      buildSnapshot({
-        revision: 2,
-        stops: [buildStop(), buildStop({id: 'other', note: 'New'})],
-      }),
-    );
+  await phone.getCore().work.storeSnapshot(
+    buildSnapshot({
+      revision: 2,
+      stops: [buildStop(), buildStop({id: 'other', note: 'New'})],
+    }),
+  );
   expect(phone.getState().work.stops.get('stop')).toBe(stop);
 });
 
 test('a merged change survives an offline restart', async () => {
   const phone = await startOfflinePhone();
-  await phone
-    .getCore()
-    .work.storeChange(1, 2, {
-      work_orders: [],
-      pieces: [],
-      stops: [buildStop({note: 'Side door'})],
-    });
+  await phone.getCore().work.storeChange(1, 2, {
+    work_orders: [],
+    pieces: [],
+    stops: [buildStop({note: 'Side door'})],
+  });
   await phone.restartApp();
   expect(phone.getState().work).toMatchObject({
     revision: 2,

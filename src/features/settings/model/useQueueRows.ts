@@ -1,11 +1,20 @@
-import {useMemo} from 'react';
 import {useStore} from 'zustand';
 import {
   isPending,
+  isRejected,
   type OutboxEntry,
   type OutboxSubject,
 } from '@/entities/outbox/model/outboxEntry';
+import {
+  findPdfRow,
+  getRowTargetId,
+  isReceipt,
+  type PdfRow,
+} from '@/entities/paperwork/model/pdfJobs';
+import {usePdfWorkerState} from '@/entities/paperwork/model/PdfWorkerContext';
+import {describeSubject} from '@/entities/work/model/findSubject';
 import {useWorkStore} from '@/entities/work/model/WorkContext';
+import type {WorkState} from '@/entities/work/model/workState';
 import {
   describeOperation,
   type OperationDescription,
@@ -30,8 +39,17 @@ function createEntryItem(entry: OutboxEntry): QueueItem {
     description: describeOperation(entry.item),
     subject: entry.subject,
     createdAt: entry.createdAt,
-    rejection:
-      entry.status === 'rejected' ? {errorCode: entry.lastError} : null,
+    rejection: isRejected(entry) ? {errorCode: entry.lastError} : null,
+  };
+}
+
+function createPdfItem(work: WorkState, row: PdfRow): QueueItem {
+  return {
+    id: row.id,
+    description: {key: isReceipt(row) ? 'receipt' : 'pdf'},
+    subject: describeSubject(work, getRowTargetId(row)),
+    createdAt: row.created_at,
+    rejection: null,
   };
 }
 
@@ -49,21 +67,19 @@ function buildSection(
 }
 
 export function useQueueRows(): QueueRow[] {
-  const entries = useStore(useWorkStore().store, state => state.entries);
+  const {entries, work} = useStore(useWorkStore().store);
+  const pendingPdfRows = usePdfWorkerState(
+    state => state.pendingRowIds,
+  ).flatMap(id => findPdfRow(work, id) ?? []);
 
-  return useMemo(
-    () => [
-      ...buildSection(
-        'rejected',
-        entries
-          .filter(entry => entry.status === 'rejected')
-          .map(createEntryItem),
-      ),
-      ...buildSection(
-        'pending',
-        entries.filter(isPending).map(createEntryItem),
-      ),
-    ],
-    [entries],
-  );
+  return [
+    ...buildSection(
+      'rejected',
+      entries.filter(isRejected).map(createEntryItem),
+    ),
+    ...buildSection('pending', [
+      ...entries.filter(isPending).map(createEntryItem),
+      ...pendingPdfRows.map(row => createPdfItem(work, row)),
+    ]),
+  ];
 }
