@@ -1,5 +1,4 @@
 <resources>
     <color name="launch_background">#6F182D</color>
-    <color name="page">#080C10</color>
     <color name="accent">#A9C2D6</color>
 </resources>
