@@ -51,6 +51,13 @@ module.exports = typescript.config(
       'import-x/resolver-next': [createTypeScriptImportResolver()],
     },
     rules: {
+      // Hermes lacks these. tsconfig.json's `lib` excludes its other gaps.
+      'no-restricted-properties': [
+        'error',
+        ...['DisplayNames', 'Locale', 'PluralRules', 'RelativeTimeFormat'].map(
+          property => ({object: 'Intl', property}),
+        ),
+      ],
       'import-x/no-cycle': ['error', {ignoreExternal: true}],
       'import-x/no-restricted-paths': [
         'error',

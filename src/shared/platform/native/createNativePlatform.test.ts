@@ -14,16 +14,18 @@ jest.mock('@op-engineering/op-sqlite', () => ({
   open: () => ({execute: jest.fn()}),
 }));
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest'),
+  jest.requireActual('@react-native-async-storage/async-storage/jest'),
 );
 jest.mock('@rnmapbox/maps', () => ({}));
 jest.mock('axios', () => ({getAdapter: jest.fn()}));
 jest.mock('react-native-config', () => ({Config: {}}));
 jest.mock('react-native-haptic-feedback', () => ({trigger: jest.fn()}));
-jest.mock('react-native-localize', () => require('react-native-localize/mock'));
+jest.mock('react-native-localize', () =>
+  jest.requireActual('react-native-localize/mock'),
+);
 jest.mock('react-native-pdf', () => 'PdfView');
 jest.mock('react-native-permissions', () =>
-  require('react-native-permissions/mock'),
+  jest.requireActual('react-native-permissions/mock'),
 );
 
 const deleteKeychainItem = jest.fn();

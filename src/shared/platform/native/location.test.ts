@@ -3,7 +3,7 @@ import {AppRegistry, DeviceEventEmitter, Platform} from 'react-native';
 import {createLocationProvider} from './location';
 
 jest.mock('react-native-permissions', () =>
-  require('react-native-permissions/mock'),
+  jest.requireActual('react-native-permissions/mock'),
 );
 
 const geolocation = nativeModules.RNCGeolocation;

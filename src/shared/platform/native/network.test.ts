@@ -5,9 +5,12 @@ import {createNetwork} from './network';
 
 // Runs axios over React Native's own XMLHttpRequest and FormData, down to the native module.
 jest.mock('axios', () => {
-  global.XMLHttpRequest =
-    require('react-native/Libraries/Network/XMLHttpRequest').default;
-  global.FormData = require('react-native/Libraries/Network/FormData').default;
+  global.XMLHttpRequest = jest.requireActual(
+    'react-native/Libraries/Network/XMLHttpRequest',
+  ).default;
+  global.FormData = jest.requireActual(
+    'react-native/Libraries/Network/FormData',
+  ).default;
   return jest.requireActual('axios');
 });
 

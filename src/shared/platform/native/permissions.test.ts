@@ -7,7 +7,7 @@ import {
 import {createPermissions} from './permissions';
 
 jest.mock('react-native-permissions', () =>
-  require('react-native-permissions/mock'),
+  jest.requireActual('react-native-permissions/mock'),
 );
 afterEach(() => jest.restoreAllMocks());
 
