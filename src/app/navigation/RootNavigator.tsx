@@ -10,6 +10,7 @@ import {DocumentScreen} from '@/features/paperwork/ui/DocumentScreen';
 import {PdfViewerScreen} from '@/features/paperwork/ui/PdfViewerScreen';
 import {PhotoCaptureScreen} from '@/features/paperwork/ui/PhotoCaptureScreen';
 import {SignatureScreen} from '@/features/paperwork/ui/SignatureScreen';
+import {SyncQueueScreen} from '@/features/settings/ui/SyncQueueScreen';
 import {SignInScreen} from '@/features/sign-in/ui/SignInScreen';
 import {WorkOrderScreen} from '@/features/work-order/ui/WorkOrderScreen';
 import type {StackParams} from '@/shared/navigation/routes';
@@ -58,6 +59,7 @@ export function RootNavigator() {
         <Stack.Screen name="Document" component={DocumentScreen} />
         <Stack.Screen name="PdfViewer" component={PdfViewerScreen} />
         <Stack.Screen name="PhotoCapture" component={PhotoCaptureScreen} />
+        <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,6 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {ManifestScreen} from '@/features/manifest/ui/ManifestScreen';
 import {ReceiptsScreen} from '@/features/receipts/ui/ReceiptsScreen';
+import {SettingsScreen} from '@/features/settings/ui/SettingsScreen';
 import type {TabParams} from '@/shared/navigation/routes';
 import {TabBar} from './TabBar';
 
@@ -14,6 +15,7 @@ export function TabNavigator() {
       tabBar={props => <TabBar {...props} />}>
       <Tab.Screen name="Manifest" component={ManifestScreen} />
       <Tab.Screen name="Receipts" component={ReceiptsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }
