@@ -73,7 +73,8 @@ export async function startFakeServer({
     outgoing: ServerResponse,
   ) {
     if (incoming.url !== SWITCHES_PATH) {
-      await setTimeout(incoming.method === 'OPTIONS' ? 0 : switches.latencyMs);
+      const delayMs = incoming.method === 'OPTIONS' ? 0 : switches.latencyMs;
+      await setTimeout(delayMs, undefined, {ref: false});
       if (switches.isOffline) {
         return void outgoing.destroy();
       }
