@@ -46,7 +46,7 @@ export async function openSocket(serverUrl: string, accessToken: string) {
     closeCode,
     sendMessage,
     readMessage: async (): Promise<ServerMessage> =>
-      JSON.parse(String((await messages.next()).value[0])),
+      JSON.parse(String((await messages.next()).value?.[0])),
   };
 }
 

@@ -152,10 +152,12 @@ export function buildDayPlan({
   };
 }
 
-function omitKey<Row, Key extends keyof Row>(row: Row, key: Key) {
-  const copy = {...row};
-  delete copy[key];
-  return copy as Omit<Row, Key>;
+function omitKey<Row extends object, Key extends keyof Row>(
+  row: Row,
+  key: Key,
+) {
+  const entries = Object.entries(row).filter(([name]) => name !== key);
+  return Object.fromEntries(entries) as Omit<Row, Key>;
 }
 
 /** Flattens `plans` into a snapshot's row arrays. Each `seq` is the row's position, from 1. */
