@@ -1,10 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from '@/shared/i18n';
-import {spacing} from '@/shared/theme';
+import {MAX_HEADER_FONT_SCALE, spacing} from '@/shared/theme';
 import {IconButton, SplitRow, Text} from '@/shared/ui';
 
-/** The screen does not scroll, so larger text would take the page's space. */
-export const MAX_PLACEMENT_FONT_SCALE = 1.4;
 const SIZE_STEP_FACTOR = 1.2;
 
 interface PlacementControlsProps {
@@ -37,7 +35,7 @@ export function PlacementControls({
             <Text
               variant="bodyStrong"
               aria-live="polite"
-              maxFontSizeMultiplier={MAX_PLACEMENT_FONT_SCALE}>
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
               {t('placement.pageNumber', {
                 number: pageIndex + 1,
                 total: pageCount,
@@ -63,7 +61,7 @@ export function PlacementControls({
         <Text
           variant="detail"
           color="textSecondary"
-          maxFontSizeMultiplier={MAX_PLACEMENT_FONT_SCALE}>
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {t('placement.size')}
         </Text>
         <IconButton

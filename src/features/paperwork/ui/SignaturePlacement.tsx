@@ -9,10 +9,10 @@ import {
 import type {SignatureBox} from '@/shared/api/types';
 import {useTranslation} from '@/shared/i18n';
 import type {Drawing} from '@/shared/pdf/drawing';
-import {createStyles, spacing} from '@/shared/theme';
+import {createStyles, MAX_HEADER_FONT_SCALE, spacing} from '@/shared/theme';
 import {Button, Header, Screen, Text} from '@/shared/ui';
 import {PlacementCanvas} from './PlacementCanvas';
-import {MAX_PLACEMENT_FONT_SCALE, PlacementControls} from './PlacementControls';
+import {PlacementControls} from './PlacementControls';
 
 interface SignaturePlacementProps extends PropsWithChildren {
   header: ReactNode;
@@ -73,7 +73,7 @@ export function SignaturePlacement({
             isCentered
             variant="detail"
             color="textSecondary"
-            maxFontSizeMultiplier={MAX_PLACEMENT_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             style={styles.warning}>
             {t('placement.warning')}
           </Text>
