@@ -54,7 +54,7 @@ body > div[style*='safe-area-inset-top'] {
 }
 
 .shipping-label {
-  padding: 12px 16px 8px;
+  padding: 8px 12px 4px;
   border-radius: 4px;
   background: #fff;
   color: #111;
@@ -65,8 +65,8 @@ body > div[style*='safe-area-inset-top'] {
 .shipping-label::before {
   content: '';
   display: block;
-  width: 170px;
-  height: 52px;
+  width: 136px;
+  height: 36px;
   margin: 0 auto 6px;
   background: repeating-linear-gradient(
     90deg,
