@@ -4,6 +4,14 @@
 // Clippy's exemption for tests does not cover their helper functions.
 #![allow(clippy::expect_used, clippy::unwrap_used)]
 
+mod admin;
+mod cleanup;
+mod cli;
+mod configuration;
+mod files;
 mod health;
+mod http;
+mod login;
 mod openapi;
+mod sessions;
 mod support;

@@ -1,5 +1,5 @@
-use reqwest::{RequestBuilder, StatusCode};
-use serde_json::json;
+use reqwest::{Method, RequestBuilder, StatusCode};
+use serde_json::{Value, json};
 use uuid::Uuid;
 
 use super::{RequestExt, TestApp, TestServer, get_string};
@@ -26,6 +26,14 @@ pub struct TestDriver {
 }
 
 impl TestApp {
+    /// Starts a server that has the organization `ACME` and its driver `ana`.
+    pub async fn spawn_with_driver() -> (Self, TestOrganization, TestDriver) {
+        let app = Self::spawn().await;
+        let organization = app.create_organization("ACME");
+        let driver = app.create_driver(&organization, "ana").await;
+        (app, organization, driver)
+    }
+
     pub fn create_organization(&self, code: &str) -> TestOrganization {
         let name = format!("{code} Freight");
         let created = self.run_command(&[
@@ -64,6 +72,19 @@ impl TestServer {
             .expect_json(StatusCode::CREATED)
             .await;
         self.log_in(organization, username).await
+    }
+
+    pub async fn update_driver(
+        &self,
+        organization: &TestOrganization,
+        id: Uuid,
+        changes: Value,
+    ) -> Value {
+        self.request(Method::PATCH, &format!("/admin/drivers/{id}"))
+            .bearer_auth(&organization.admin_api_key)
+            .json(&changes)
+            .expect_json(StatusCode::OK)
+            .await
     }
 
     pub async fn log_in(&self, organization: &TestOrganization, username: &str) -> TestDriver {

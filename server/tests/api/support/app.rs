@@ -3,11 +3,11 @@ use std::path::Path;
 use std::process::Command;
 
 use serde_json::Value;
-use sqlx::PgPool;
 use sqlx::postgres::PgPoolOptions;
+use sqlx::{AssertSqlSafe, PgPool};
 use tempfile::TempDir;
 
-use super::{TestDatabase, TestServer};
+use super::{TcpProxy, TestDatabase, TestServer};
 
 pub const JWT_SECRET: &str = "a-signing-secret-that-only-tests-use";
 
@@ -39,6 +39,30 @@ impl TestApp {
             database,
             file_directory,
         }
+    }
+
+    /// Puts a proxy between the server and PostgreSQL. `pool` stays connected directly.
+    pub async fn spawn_with_database_proxy(variables: &[(&str, &str)]) -> (Self, TcpProxy) {
+        let database = TestDatabase::create().await;
+        let proxy = TcpProxy::spawn(&database.url).await;
+        let variables = [variables, &[("DATABASE_URL", proxy.url.as_str())]].concat();
+        (Self::spawn_with(database, &variables).await, proxy)
+    }
+
+    pub async fn execute_sql(&self, statements: &str) {
+        sqlx::raw_sql(AssertSqlSafe(statements))
+            .execute(&self.pool)
+            .await
+            .unwrap();
+    }
+
+    /// `source` is what follows `FROM`.
+    pub async fn count_rows(&self, source: &str) -> i64 {
+        let query = AssertSqlSafe(format!("SELECT count(*) FROM {source}"));
+        sqlx::query_scalar(query)
+            .fetch_one(&self.pool)
+            .await
+            .unwrap()
     }
 
     /// Starts another instance on the same database and file directory.
@@ -82,4 +106,12 @@ pub fn build_command(database: &TestDatabase, file_directory: &Path) -> Command 
         .env("JWT_SECRET", JWT_SECRET)
         .env("FILE_DIRECTORY", file_directory);
     command
+}
+
+/// Asserts that the command exits with status 1, and returns its error message.
+pub fn run_failing_command(command: &mut Command) -> String {
+    let output = command.output().unwrap();
+    let message = String::from_utf8(output.stderr).unwrap();
+    assert_eq!(output.status.code(), Some(1), "{message}");
+    message
 }

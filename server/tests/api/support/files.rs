@@ -1,6 +1,9 @@
+use futures_util::TryStreamExt;
 use reqwest::multipart::{Form, Part};
 use reqwest::{RequestBuilder, StatusCode};
 use sha2::{Digest, Sha256};
+use tokio::io::{AsyncBufReadExt, AsyncWriteExt, BufReader};
+use tokio::net::TcpStream;
 use uuid::Uuid;
 
 use super::{RequestExt, TestDriver, TestServer};
@@ -40,5 +43,53 @@ impl TestServer {
             .expect_json(StatusCode::OK)
             .await;
         id
+    }
+}
+
+/// An upload over a bare socket, of which only the first half has been written.
+pub struct PartialUpload {
+    socket: TcpStream,
+    remaining_bytes: Vec<u8>,
+}
+
+impl PartialUpload {
+    pub async fn start(server: &TestServer, driver: &TestDriver, content: &[u8]) -> Self {
+        let form = build_upload_form(Uuid::new_v4(), &compute_sha256(content), content);
+        let content_type = format!("multipart/form-data; boundary={}", form.boundary());
+        let mut body = form
+            .into_stream()
+            .try_collect::<Vec<_>>()
+            .await
+            .unwrap()
+            .concat();
+        let head = format!(
+            "POST /files HTTP/1.1\r\nHost: localhost\r\nAuthorization: Bearer {}\r\n\
+             Content-Type: {content_type}\r\nContent-Length: {}\r\n\r\n",
+            driver.access_token,
+            body.len()
+        );
+        let remaining_bytes = body.split_off(body.len() / 2);
+        let mut socket = TcpStream::connect(server.base_url.trim_start_matches("http://"))
+            .await
+            .unwrap();
+        socket
+            .write_all(&[head.as_bytes(), &body].concat())
+            .await
+            .unwrap();
+        Self {
+            socket,
+            remaining_bytes,
+        }
+    }
+
+    /// Writes the second half, and returns the response's status line.
+    pub async fn finish(mut self) -> String {
+        self.socket.write_all(&self.remaining_bytes).await.unwrap();
+        BufReader::new(self.socket)
+            .lines()
+            .next_line()
+            .await
+            .unwrap()
+            .unwrap()
     }
 }

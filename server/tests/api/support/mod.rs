@@ -5,6 +5,7 @@ mod files;
 mod proxy;
 mod request;
 mod server;
+mod smtp;
 
 use std::time::Duration;
 
@@ -15,6 +16,7 @@ pub use self::files::*;
 pub use self::proxy::*;
 pub use self::request::*;
 pub use self::server::*;
+pub use self::smtp::*;
 
 /// Bounds every wait, so that a failing test ends.
 pub const TIMEOUT: Duration = Duration::from_secs(60);
