@@ -5,6 +5,8 @@
 #![allow(clippy::expect_used, clippy::unwrap_used)]
 
 mod admin;
+mod alerts;
+mod backup;
 mod cleanup;
 mod cli;
 mod configuration;
@@ -14,4 +16,6 @@ mod http;
 mod login;
 mod openapi;
 mod sessions;
+mod shutdown;
 mod support;
+mod tls;

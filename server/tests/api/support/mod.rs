@@ -1,6 +1,7 @@
 mod accounts;
 mod app;
 mod database;
+mod deployment;
 mod files;
 mod proxy;
 mod request;
@@ -12,6 +13,7 @@ use std::time::Duration;
 pub use self::accounts::*;
 pub use self::app::*;
 pub use self::database::*;
+pub use self::deployment::*;
 pub use self::files::*;
 pub use self::proxy::*;
 pub use self::request::*;

@@ -1,10 +1,10 @@
 use std::io::{BufRead, BufReader};
-use std::process::{Child, Command, Stdio};
+use std::process::{Child, Command, ExitStatus, Stdio};
 
 use reqwest::{Client, Method, RequestBuilder};
 use tokio::sync::watch;
 
-use super::TIMEOUT;
+use super::{TIMEOUT, wait_until};
 
 /// A `runsheet-server serve` process on a free port, killed with this value.
 pub struct TestServer {
@@ -51,6 +51,25 @@ impl TestServer {
             Ok(Ok(log)) => log.clone(),
             _ => panic!("the server did not log {text:?}"),
         }
+    }
+
+    pub fn send_sigterm(&self) {
+        let script = format!("kill -TERM {}", self.process.id());
+        assert!(
+            Command::new("sh")
+                .args(["-c", &script])
+                .status()
+                .unwrap()
+                .success()
+        );
+    }
+
+    pub async fn wait_for_exit(&mut self) -> ExitStatus {
+        wait_until("the server exits", async || {
+            self.process.try_wait().unwrap().is_some()
+        })
+        .await;
+        self.process.wait().unwrap()
     }
 
     pub fn request(&self, method: Method, path: &str) -> RequestBuilder {

@@ -1,0 +1,35 @@
+use tokio::net::TcpStream;
+
+use crate::support::{PDF_BYTES, PartialUpload, TestApp, wait_until};
+
+#[tokio::test]
+async fn shutdown_stops_listening_and_finishes_the_request_in_progress() {
+    let (mut app, _, driver) = TestApp::spawn_with_driver().await;
+    let upload = PartialUpload::start(&app, &driver, &PDF_BYTES.repeat(1_000)).await;
+    let incoming_directory = app.file_directory.path().join("incoming");
+    wait_until("the upload has begun", async || {
+        incoming_directory.read_dir().unwrap().count() == 1
+    })
+    .await;
+
+    app.send_sigterm();
+    let address = app.base_url.trim_start_matches("http://");
+    wait_until("the port is closed", async || {
+        TcpStream::connect(address).await.is_err()
+    })
+    .await;
+
+    assert_eq!(upload.finish().await, "HTTP/1.1 200 OK");
+    assert!(app.server.wait_for_exit().await.success());
+}
+
+#[tokio::test]
+async fn shutdown_succeeds_during_a_database_outage() {
+    let (mut app, proxy) = TestApp::spawn_with_database_proxy(&[]).await;
+    proxy.set_available(false);
+    app.wait_for_log("restarting the alert worker").await;
+
+    app.send_sigterm();
+
+    assert!(app.server.wait_for_exit().await.success());
+}
