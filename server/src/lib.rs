@@ -18,6 +18,7 @@ pub mod outbox;
 pub mod pagination;
 pub mod pings;
 pub mod routes;
+pub mod shutdown;
 pub mod snapshot;
 pub mod startup;
 pub mod telemetry;

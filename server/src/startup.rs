@@ -5,19 +5,24 @@ use actix_web::http::header;
 use actix_web::middleware::{Compress, DefaultHeaders, from_fn};
 use actix_web::{App, HttpResponse, HttpServer, web};
 use anyhow::{Context, Result};
-use tokio::signal::unix::{SignalKind, signal};
-use tokio_util::sync::CancellationToken;
+use tokio_util::task::TaskTracker;
 use utoipa_actix_web::AppExt;
 
 use crate::auth::{PasswordHasher, TokenCodec};
 use crate::config::Config;
 use crate::error::{ApiError, ApiResult};
 use crate::files::FileStore;
+use crate::shutdown::{drain_requests, listen_for_shutdown, track_request};
 use crate::{database, extract, jobs, live, routes, telemetry};
 
-const SHUTDOWN_TIMEOUT_SECONDS: u64 = 30;
+/// For the responses that are still being written after the requests have drained.
+const SHUTDOWN_TIMEOUT_SECONDS: u64 = 10;
 /// Covers the TLS handshake and the request head, which are slow on a weak mobile signal.
 const CLIENT_TIMEOUT: Duration = Duration::from_secs(20);
+/// How long the unread body of a refused request is discarded before the connection is closed.
+/// A phone reads no response until it has written its whole upload, so closing earlier would turn
+/// a 401 into a network error, and the phone would not refresh its token.
+const LINGER_TIMEOUT: Duration = Duration::from_secs(300);
 /// Jobs have their own pool, so that a backlog of them delays no request.
 const JOB_POOL_SIZE: u32 = 2;
 const CORS_MAX_AGE_SECONDS: usize = 3600;
@@ -35,6 +40,8 @@ pub async fn serve(config: Config) -> Result<()> {
 
     let hub = live::start_hub(pool.clone());
     let socket_shutdown = web::Data::new(shutdown.clone());
+    let requests = web::Data::new(TaskTracker::new());
+    let drained = drain_requests(shutdown, requests.clone());
     let pool = web::Data::new(pool);
     let file_store = web::Data::new(file_store);
     let token_codec = web::Data::new(TokenCodec::new(&config.jwt_secret)?);
@@ -45,6 +52,7 @@ pub async fn serve(config: Config) -> Result<()> {
             .app_data(pool.clone())
             .app_data(hub.clone())
             .app_data(socket_shutdown.clone())
+            .app_data(requests.clone())
             .app_data(file_store.clone())
             .app_data(token_codec.clone())
             .app_data(password_hasher.clone())
@@ -54,6 +62,7 @@ pub async fn serve(config: Config) -> Result<()> {
             .configure(routes::configure_routes)
             .into_app()
             .default_service(web::to(reject_unknown_route))
+            .wrap(from_fn(track_request))
             .wrap(from_fn(telemetry::log_request))
             .wrap(Compress::default())
             .wrap(create_default_headers())
@@ -61,8 +70,9 @@ pub async fn serve(config: Config) -> Result<()> {
     })
     .tcp_nodelay(true)
     .client_request_timeout(CLIENT_TIMEOUT)
+    .client_disconnect_timeout(LINGER_TIMEOUT)
     .tls_handshake_timeout(CLIENT_TIMEOUT)
-    .shutdown_signal(shutdown.clone().cancelled_owned())
+    .shutdown_signal(drained)
     .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS);
 
     let server = match config.tls {
@@ -79,23 +89,6 @@ pub async fn serve(config: Config) -> Result<()> {
     workers_result?;
     tracing::info!("stopped");
     Ok(())
-}
-
-/// Returns a token that SIGINT or SIGTERM cancels.
-fn listen_for_shutdown() -> Result<CancellationToken> {
-    let mut interrupt = signal(SignalKind::interrupt())?;
-    let mut terminate = signal(SignalKind::terminate())?;
-    let shutdown = CancellationToken::new();
-    let trigger = shutdown.clone();
-    tokio::spawn(async move {
-        tokio::select! {
-            _ = interrupt.recv() => {}
-            _ = terminate.recv() => {}
-        }
-        tracing::info!("shutting down");
-        trigger.cancel();
-    });
-    Ok(shutdown)
 }
 
 async fn reject_unknown_route() -> ApiResult<HttpResponse> {

@@ -270,14 +270,13 @@ async fn interrupted_upload_leaves_nothing_behind() {
     assert_nothing_stored(&app).await;
 }
 
-/// A phone's HTTP client reads no response until it has written the whole request. If the server
-/// closed the connection first, the phone would see a network error and never refresh its token.
 #[tokio::test]
-async fn refused_token_is_reported_after_the_whole_body_was_written() {
+async fn refused_token_is_reported_at_the_end_of_a_slow_upload() {
     let (app, _, mut driver) = TestApp::spawn_with_driver().await;
     driver.access_token = "expired".into();
-    let upload = PartialUpload::start(&app, &driver, &build_pdf(MAX_FILE_BYTES)).await;
+    let mut upload = PartialUpload::start(&app, &driver, &build_pdf(100_000)).await;
 
+    upload.write_slowly().await;
     let status_line = upload.finish().await;
 
     assert_eq!(status_line, "HTTP/1.1 401 Unauthorized");

@@ -71,6 +71,7 @@ async fn socket_authenticates_over_wss() {
         .await;
     let mut roots = RootCertStore::empty();
     roots.add(certificate).unwrap();
+    #[allow(deprecated, reason = "it uses the only provider that is compiled in")]
     let config = ClientConfig::builder()
         .with_root_certificates(roots)
         .with_no_client_auth();

@@ -1,3 +1,5 @@
+use std::time::Duration;
+
 use futures_util::TryStreamExt;
 use reqwest::multipart::{Form, Part};
 use reqwest::{RequestBuilder, StatusCode};
@@ -82,7 +84,16 @@ impl PartialUpload {
         }
     }
 
-    /// Writes the second half, and returns the response's status line.
+    /// Writes at 10 bytes a second, for longer than Actix Web lingers by default.
+    pub async fn write_slowly(&mut self) {
+        let mut interval = tokio::time::interval(Duration::from_millis(100));
+        for byte in self.remaining_bytes.drain(..20) {
+            interval.tick().await;
+            self.socket.write_u8(byte).await.unwrap();
+        }
+    }
+
+    /// Writes the rest, and returns the response's status line.
     pub async fn finish(mut self) -> String {
         self.socket.write_all(&self.remaining_bytes).await.unwrap();
         BufReader::new(self.socket)

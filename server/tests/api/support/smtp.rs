@@ -15,6 +15,18 @@ pub struct ReceivedMail {
     pub body: String,
 }
 
+impl ReceivedMail {
+    pub fn assert_lines(&self, expected_lines: &[&str]) {
+        for expected in expected_lines {
+            assert!(
+                self.body.lines().any(|line| line.trim() == *expected),
+                "{expected:?} is not in:\n{}",
+                self.body
+            );
+        }
+    }
+}
+
 /// An SMTP server on loopback that accepts every message.
 pub struct SmtpServer {
     pub url: Url,
