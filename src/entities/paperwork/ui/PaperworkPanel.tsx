@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
-import {isDraft, listDocuments} from '@/entities/work/model/selectors';
+import {listDocuments} from '@/entities/work/model/selectors';
 import {useWork} from '@/entities/work/model/WorkContext';
 import {useTranslation} from '@/shared/i18n';
 import {spacing} from '@/shared/theme';
@@ -20,14 +20,15 @@ export function PaperworkPanel({targetType, targetId}: PaperworkTarget) {
     useShallow(state => listDocuments(state, targetId)),
   );
   const {scanDocument, isCapturing, problem} = usePageCapture(target, null);
-  const latestDraftId = documents.filter(isDraft).at(-1)?.id;
+  const unsignedDocumentId = documents
+    .filter(({stamped}) => !stamped)
+    .at(-1)?.id;
 
   return (
     <View style={styles.panel}>
       {documents.map(document => (
         <DocumentCard key={document.id} document={document} />
       ))}
-      <CaptureBanner isCapturing={isCapturing} problem={problem} />
       <SectionLabel>{t('add')}</SectionLabel>
       <CardList>
         <ListRow
@@ -38,17 +39,25 @@ export function PaperworkPanel({targetType, targetId}: PaperworkTarget) {
           onPress={() =>
             navigation.navigate('Signature', {
               ...target,
-              documentId: latestDraftId,
+              documentId: unsignedDocumentId,
             })
           }
         />
-        <ListRow
-          hasChevron
-          leading={<IconTile icon="line-scan" />}
-          title={t('scanDocument')}
-          subtitle={t('scanDocumentDetail')}
-          onPress={scanDocument}
-        />
+        <View>
+          {/* The message appears at the tapped row, which is in view however long the list is. */}
+          {(isCapturing || problem !== null) && (
+            <View style={styles.message}>
+              <CaptureBanner isCapturing={isCapturing} problem={problem} />
+            </View>
+          )}
+          <ListRow
+            hasChevron
+            leading={<IconTile icon="line-scan" />}
+            title={t('scanDocument')}
+            subtitle={t('scanDocumentDetail')}
+            onPress={scanDocument}
+          />
+        </View>
         <ListRow
           hasChevron
           leading={<IconTile icon="camera" />}
@@ -61,4 +70,7 @@ export function PaperworkPanel({targetType, targetId}: PaperworkTarget) {
   );
 }
 
-const styles = StyleSheet.create({panel: {gap: spacing.md}});
+const styles = StyleSheet.create({
+  panel: {gap: spacing.md},
+  message: {padding: spacing.md, paddingBottom: 0},
+});

@@ -36,7 +36,6 @@ export function DocumentDetails({document}: {document: PaperworkDoc}) {
     targetType: document.stop_id === null ? 'packing_order' : 'stop',
     targetId: getDocumentTargetId(document),
   };
-  const routeParams = {...target, documentId: document.id};
   const targetName = useWork(state => getTargetName(state, target.targetId));
   const {scanDocument, isCapturing, problem} = usePageCapture(
     target,
@@ -46,11 +45,16 @@ export function DocumentDetails({document}: {document: PaperworkDoc}) {
   const [removedPageId, setRemovedPageId] = useState<string | null>(null);
   const isLastPage = document.page_paths.length === 1;
 
-  const openSignature = () => navigation.navigate('Signature', routeParams);
-  const createRecaptureHandler = (startCapture: () => void) => () => {
+  function openCapture(screen: 'Signature' | 'PhotoCapture') {
     setIsRecapturing(false);
-    startCapture();
-  };
+    navigation.navigate(screen, {...target, documentId: document.id});
+  }
+
+  // iOS cannot present the scanner while the sheet's view controller is being dismissed.
+  async function scanAgain() {
+    await scanDocument();
+    setIsRecapturing(false);
+  }
 
   async function confirmRemoval(pageId: string) {
     setRemovedPageId(null);
@@ -78,7 +82,7 @@ export function DocumentDetails({document}: {document: PaperworkDoc}) {
             <Button
               icon="draw"
               label={t('addSignature')}
-              onPress={openSignature}
+              onPress={() => openCapture('Signature')}
             />
           )}
           <Button
@@ -140,22 +144,21 @@ export function DocumentDetails({document}: {document: PaperworkDoc}) {
               variant="tonal"
               icon="draw"
               label={t('document.signAgain')}
-              onPress={createRecaptureHandler(openSignature)}
+              onPress={() => openCapture('Signature')}
             />
           )}
           <Button
             variant="tonal"
             icon="line-scan"
             label={t('document.scanAgain')}
-            onPress={createRecaptureHandler(scanDocument)}
+            isBusy={isCapturing}
+            onPress={scanAgain}
           />
           <Button
             variant="tonal"
             icon="camera"
             label={t('document.photographAgain')}
-            onPress={createRecaptureHandler(() =>
-              navigation.navigate('PhotoCapture', routeParams),
-            )}
+            onPress={() => openCapture('PhotoCapture')}
           />
         </View>
       </Sheet>

@@ -11,7 +11,7 @@ import {MAX_NAME_LENGTH} from '@/shared/api/limits';
 import {joinDetails} from '@/shared/format';
 import {useTranslation} from '@/shared/i18n';
 import {spacing} from '@/shared/theme';
-import {Banner, Button, Header, Screen, TextField} from '@/shared/ui';
+import {Button, Header, Screen, TextField} from '@/shared/ui';
 import {findSignerNameError} from '../model/signerName';
 import {SignaturePad} from './SignaturePad';
 
@@ -98,11 +98,9 @@ export function SignatureCapture({
         <SignaturePad
           key={clearCount}
           initialStrokes={strokes}
+          isSignatureMissing={isSubmitted && !hasSignature}
           onStrokeEnd={onStrokeEnd}
         />
-        {isSubmitted && !hasSignature && (
-          <Banner tone="danger" message={t('signature.signatureRequired')} />
-        )}
       </View>
     </Screen>
   );

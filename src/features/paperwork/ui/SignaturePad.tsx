@@ -13,8 +13,14 @@ import {
 } from '@/entities/paperwork/model/signatureStrokes';
 import {useTranslation} from '@/shared/i18n';
 import {printColors} from '@/shared/pdf/drawing';
-import {createStyles, radii, spacing} from '@/shared/theme';
+import {
+  createStyles,
+  MAX_HEADER_FONT_SCALE,
+  radii,
+  spacing,
+} from '@/shared/theme';
 import {Text} from '@/shared/ui';
+import {useAnnouncement} from '@/shared/ui/useAnnouncement';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 // Closer samples, in dp, add only the touch sensor's jitter.
@@ -25,13 +31,21 @@ const dismissKeyboard = () => Keyboard.dismiss();
 interface SignaturePadProps {
   /** Read at mount only. A new `key` clears the pad. */
   initialStrokes: Stroke[];
+  /** The error takes the hint's place, so that it never shrinks the pad. */
+  isSignatureMissing: boolean;
   onStrokeEnd(stroke: Stroke): void;
 }
 
 /** Ink follows the finger on the UI thread, whatever the JavaScript thread is doing. */
-export function SignaturePad({initialStrokes, onStrokeEnd}: SignaturePadProps) {
+export function SignaturePad({
+  initialStrokes,
+  isSignatureMissing,
+  onStrokeEnd,
+}: SignaturePadProps) {
   const {t} = useTranslation('paperwork');
   const styles = useStyles();
+  const error = isSignatureMissing ? t('signature.signatureRequired') : null;
+  useAnnouncement(error);
   const padSize = useSharedValue({width: 0, height: 0});
   const finishedPath = useSharedValue(() =>
     initialStrokes.map(createStrokePath).join(''),
@@ -86,10 +100,15 @@ export function SignaturePad({initialStrokes, onStrokeEnd}: SignaturePadProps) {
         onLayout={({nativeEvent: {layout}}) =>
           padSize.set({width: layout.width, height: layout.height})
         }
-        style={styles.pad}>
+        style={[styles.pad, isSignatureMissing && styles.invalidPad]}>
         <View style={styles.guide}>
-          <Text variant="detail" color="onPaper" selectable={false}>
-            {t('signature.padHint')}
+          <Text
+            variant={isSignatureMissing ? 'detailStrong' : 'detail'}
+            color="onPaper"
+            selectable={false}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            style={isSignatureMissing && styles.error}>
+            {error ?? t('signature.padHint')}
           </Text>
         </View>
         <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
@@ -116,6 +135,11 @@ const useStyles = createStyles(colors => ({
     borderRadius: radii.featured,
     backgroundColor: colors.paper,
   },
+  invalidPad: {
+    borderColor: colors.danger,
+    boxShadow: `0 0 0 1px ${colors.danger}`,
+  },
+  error: {color: printColors.danger},
   guide: {
     position: 'absolute',
     left: spacing.xxl,

@@ -1,4 +1,4 @@
-import {useState, type PropsWithChildren, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 import type {PagePreview} from '@/entities/paperwork/model/pageFiles';
@@ -10,17 +10,19 @@ import type {SignatureBox} from '@/shared/api/types';
 import {useTranslation} from '@/shared/i18n';
 import type {Drawing} from '@/shared/pdf/drawing';
 import {createStyles, MAX_HEADER_FONT_SCALE, spacing} from '@/shared/theme';
-import {Button, Header, Screen, Text} from '@/shared/ui';
+import {Header, Screen, Text} from '@/shared/ui';
 import {PlacementCanvas} from './PlacementCanvas';
 import {PlacementControls} from './PlacementControls';
+import {StampButton} from './StampButton';
 
-interface SignaturePlacementProps extends PropsWithChildren {
+interface SignaturePlacementProps {
   header: ReactNode;
   /** At least one. */
   pages: PagePreview[];
   signature: Drawing;
   isStamping: boolean;
   onStamp(box: SignatureBox): void;
+  onUsePieceList: (() => void) | null;
 }
 
 export function PlacementHeader({onBack}: {onBack(): void}) {
@@ -44,14 +46,13 @@ function getPage(pages: PagePreview[], pageIndex: number): PagePreview {
   return page;
 }
 
-/** `children` appear below the controls. */
 export function SignaturePlacement({
   header,
   pages,
   signature,
   isStamping,
   onStamp,
-  children,
+  onUsePieceList,
 }: SignaturePlacementProps) {
   const {t} = useTranslation('paperwork');
   const styles = useStyles();
@@ -77,10 +78,8 @@ export function SignaturePlacement({
             style={styles.warning}>
             {t('placement.warning')}
           </Text>
-          <Button
-            icon="stamper"
-            label={t('placement.stamp')}
-            isBusy={isStamping}
+          <StampButton
+            isStamping={isStamping}
             onPress={() => onStamp(box.get())}
           />
         </>
@@ -91,17 +90,15 @@ export function SignaturePlacement({
           signature={signature}
           box={box}
         />
-        <View>
-          <PlacementControls
-            pageIndex={pageIndex}
-            pageCount={pages.length}
-            onPageChange={showPage}
-            onScale={factor =>
-              box.set(scaleSignatureBox(box.get(), factor, 'center'))
-            }
-          />
-          {children}
-        </View>
+        <PlacementControls
+          pageIndex={pageIndex}
+          pageCount={pages.length}
+          onPageChange={showPage}
+          onScale={factor =>
+            box.set(scaleSignatureBox(box.get(), factor, 'center'))
+          }
+          onUsePieceList={onUsePieceList}
+        />
       </View>
     </Screen>
   );

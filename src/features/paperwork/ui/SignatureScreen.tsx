@@ -3,7 +3,6 @@ import {
   createSignatureDrawing,
   type Stroke,
 } from '@/entities/paperwork/model/signatureStrokes';
-import {isDraft} from '@/entities/work/model/selectors';
 import {useWork} from '@/entities/work/model/WorkContext';
 import {useTranslation} from '@/shared/i18n';
 import type {ScreenProps} from '@/shared/navigation/routes';
@@ -29,11 +28,10 @@ export function SignatureScreen({navigation, route}: ScreenProps<'Signature'>) {
     retryLoad,
   } = useSignaturePages(target, documentId);
   const {stampSignature, isStamping} = useStamp(navigation.goBack);
-  const isSigningDraft = useWork(state => {
-    const document =
-      documentId === null ? undefined : state.documents.get(documentId);
-    return document !== undefined && isDraft(document);
-  });
+  const isDocumentUnsigned = useWork(
+    state =>
+      documentId !== null && state.documents.get(documentId)?.stamped === false,
+  );
   const signature = useMemo(
     () => (isPlacing ? createSignatureDrawing(strokes) : null),
     [isPlacing, strokes],
@@ -82,19 +80,21 @@ export function SignatureScreen({navigation, route}: ScreenProps<'Signature'>) {
   }
 
   const header = <PlacementHeader onBack={goBack} />;
-  const pieceListButton = (
-    <Button
-      variant="text"
-      label={t('placement.usePieceList')}
-      onPress={() => navigation.setParams({documentId: undefined})}
-    />
-  );
+  const switchToPieceList = () => navigation.setParams({documentId: undefined});
 
   if (content === null) {
     return (
       <Screen
         header={header}
-        footer={hasFailed && documentId !== null && pieceListButton}>
+        footer={
+          hasFailed &&
+          documentId !== null && (
+            <Button
+              label={t('placement.usePieceList')}
+              onPress={switchToPieceList}
+            />
+          )
+        }>
         {hasFailed ? (
           <EmptyState
             icon="file-alert-outline"
@@ -125,8 +125,8 @@ export function SignatureScreen({navigation, route}: ScreenProps<'Signature'>) {
           signature,
           box,
         })
-      }>
-      {isSigningDraft && pieceListButton}
-    </SignaturePlacement>
+      }
+      onUsePieceList={isDocumentUnsigned ? switchToPieceList : null}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import type {paperwork as english} from '../en/paperwork';
 
 export const paperwork: typeof english = {
-  title: 'Documentos',
+  title: 'Papeles',
   kind: {
     pod: 'Comprobante de entrega',
     bol: 'Carta de porte',
@@ -61,7 +61,7 @@ export const paperwork: typeof english = {
   },
   placement: {
     title: 'Colocar firma',
-    subtitle: 'Arrastra para mover. Pellizca para ajustar.',
+    subtitle: 'Arrastra o pellizca la firma.',
     box: 'Posición de la firma',
     size: 'Tamaño',
     smaller: 'Más pequeña',
@@ -73,8 +73,8 @@ export const paperwork: typeof english = {
     moveDown: 'Mover abajo',
     moveLeft: 'Mover a la izquierda',
     moveRight: 'Mover a la derecha',
-    usePieceList: 'Firmar una lista de piezas',
-    warning: 'Una vez sellada, no se puede mover.',
+    usePieceList: 'Usar lista de piezas',
+    warning: 'Sellada, ya no se mueve.',
     stamp: 'Sellar',
     loadFailedTitle: 'No se pudieron abrir las páginas',
     loadFailedDescription: 'La firma se conserva.',
