@@ -45,12 +45,13 @@ pub struct TokenCodec {
 
 impl TokenCodec {
     pub fn new(secret: &str) -> Result<Self> {
-        let mut validation = Validation::default();
-        validation.leeway = 0;
         Ok(Self {
             encoding_key: EncodingKey::from_secret(secret.as_bytes())?,
             decoding_key: DecodingKey::from_secret(secret.as_bytes())?,
-            validation,
+            validation: Validation {
+                leeway: 0,
+                ..Validation::default()
+            },
         })
     }
 
