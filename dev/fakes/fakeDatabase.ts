@@ -5,8 +5,6 @@ import type {Database, SqlValue} from '@/shared/platform';
 export interface FakeDatabase extends Database {
   /** While full, every transaction rolls back with SQLite's SQLITE_FULL message. */
   setDiskFull(isFull: boolean): void;
-  /** Returns the database file, for `initialBytes`. */
-  exportBytes(): Uint8Array;
 }
 
 interface FakeDatabaseOptions {
@@ -62,6 +60,5 @@ export async function createFakeDatabase({
     setDiskFull(isFull) {
       isDiskFull = isFull;
     },
-    exportBytes: () => connection.export(),
   };
 }

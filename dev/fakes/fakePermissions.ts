@@ -16,7 +16,6 @@ export interface FakePermissions extends Permissions {
       status: PermissionStatus;
     }) => void,
   ): Unsubscribe;
-  subscribeToSettingsOpened(listener: () => void): Unsubscribe;
 }
 
 /** Both permissions start as granted. */
@@ -29,7 +28,6 @@ export function createFakePermissions(): FakePermissions {
     name: PermissionName;
     status: PermissionStatus;
   }>();
-  const settingsOpened = createEmitter();
   let promptResult: PermissionStatus = 'granted';
 
   return {
@@ -41,7 +39,7 @@ export function createFakePermissions(): FakePermissions {
       }
       return statuses[name];
     },
-    openSystemSettings: async () => settingsOpened.emit(),
+    openSystemSettings: async () => {},
     setStatus(name, status) {
       statuses[name] = status;
     },
@@ -49,6 +47,5 @@ export function createFakePermissions(): FakePermissions {
       promptResult = status;
     },
     subscribeToPrompts: prompts.subscribe,
-    subscribeToSettingsOpened: settingsOpened.subscribe,
   };
 }

@@ -65,8 +65,6 @@ export interface PreviewControls {
   setVisibleLabel(code: string | null): void;
   enterForeground(): void;
   getHapticPatterns(): FakeHaptics['patterns'];
-  isTrackingInBackground(): boolean;
-  listFilePaths(): string[];
   /** Returns the stored file at `path` as a base64 data URI. */
   getFileUri(path: string): string;
   /** Deletes the database, files, session and settings, and reloads the page. */

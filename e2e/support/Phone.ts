@@ -3,6 +3,9 @@ import type {LoginRequest} from '@/shared/api/types';
 import {decodeDataUri} from '../../dev/fakes/dataUri';
 import type {PreviewSettings} from '../../dev/preview/controls';
 
+/** Vite's development server bundles the dependencies during the first page load. */
+const LAUNCH_TIMEOUT_MS = 60_000;
+
 /** Drives the simulated phone. Screens are driven through `page`. */
 export class Phone {
   constructor(private readonly page: Page) {}
@@ -10,7 +13,9 @@ export class Phone {
   /** Starts the app. Called again, it acts as process death and a new start. */
   async launch() {
     await this.page.goto('/');
-    await this.page.waitForFunction(() => window.preview);
+    await this.page.waitForFunction(() => window.preview, undefined, {
+      timeout: LAUNCH_TIMEOUT_MS,
+    });
   }
 
   /** Fills in and submits the open sign-in form, whatever the result. */

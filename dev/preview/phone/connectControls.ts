@@ -45,8 +45,6 @@ export function connectControls(platform: PreviewPlatform) {
     setVisibleLabel: visibleLabel => usePreviewStore.setState({visibleLabel}),
     enterForeground: platform.lifecycle.enterForeground,
     getHapticPatterns: () => platform.haptics.patterns,
-    isTrackingInBackground: platform.location.isTrackingInBackground,
-    listFilePaths: platform.files.listAllPaths,
     getFileUri: platform.files.getUri,
     async resetPhone() {
       await clearPersistentStorage();
