@@ -25,7 +25,11 @@ const test = baseTest.extend<{
 const RECEIPT_QUERY = `SELECT status, short_pack_reason, pieces_expected, pieces_confirmed
   FROM packing_order JOIN piece_receipt ON source_id = packing_order.id WHERE packing_order.id = $1`;
 
-test('without orders the tab shows its empty state', async ({phone, driver, screens}) => {
+test('without orders the tab shows its empty state', async ({
+  phone,
+  driver,
+  screens,
+}) => {
   await phone.signIn(driver);
 
   await phone.getTab('Packing Orders').click();
@@ -33,7 +37,13 @@ test('without orders the tab shows its empty state', async ({phone, driver, scre
   await expect(screens.getText('No packing orders.')).toBeVisible();
 });
 
-test('Complete stays disabled until all three lines are packed, and then creates a receipt', async ({page, phone, screens, orderId, sql}) => {
+test('Complete stays disabled until all three lines are packed, and then creates a receipt', async ({
+  page,
+  phone,
+  screens,
+  orderId,
+  sql,
+}) => {
   await phone.scanLabel('GLV-M');
   await screens.typeCodes('glv-m', 'MSK-20');
   await screens.pressButtons(/^SAL-500, 0/, 'Receive all 12', 'Start packing');
@@ -50,10 +60,21 @@ test('Complete stays disabled until all three lines are packed, and then creates
   await expect(screens.getButton('Open receipt')).toBeEnabled();
   await expect
     .poll(() => sql(RECEIPT_QUERY, [orderId]))
-    .toEqual([{status: 'completed', short_pack_reason: null, pieces_expected: 15, pieces_confirmed: 15}]);
+    .toEqual([
+      {
+        status: 'completed',
+        short_pack_reason: null,
+        pieces_expected: 15,
+        pieces_confirmed: 15,
+      },
+    ]);
 });
 
-test('a short-pack needs a reason and carries its paperwork', async ({screens, orderId, sql}) => {
+test('a short-pack needs a reason and carries its paperwork', async ({
+  screens,
+  orderId,
+  sql,
+}) => {
   await screens.typeCodes('MSK-20');
   await screens.pressButtons('Continue with 14 missing');
   await screens.expectStep('Pack');
@@ -68,23 +89,51 @@ test('a short-pack needs a reason and carries its paperwork', async ({screens, o
 
   await expect
     .poll(() => sql(RECEIPT_QUERY, [orderId]))
-    .toEqual([{status: 'completed', short_pack_reason: 'Not received', pieces_expected: 15, pieces_confirmed: 1}]);
-  expect(await sql('SELECT id FROM paperwork_doc WHERE packing_order_id = $1', [orderId])).toHaveLength(1);
+    .toEqual([
+      {
+        status: 'completed',
+        short_pack_reason: 'Not received',
+        pieces_expected: 15,
+        pieces_confirmed: 1,
+      },
+    ]);
+  expect(
+    await sql('SELECT id FROM paperwork_doc WHERE packing_order_id = $1', [
+      orderId,
+    ]),
+  ).toHaveLength(1);
 });
 
-test('a typed quantity above the expected one names the range and saves nothing', async ({page, screens, orderId, sql}) => {
+test('a typed quantity above the expected one names the range and saves nothing', async ({
+  page,
+  screens,
+  orderId,
+  sql,
+}) => {
   await screens.pressButtons(/^SAL-500, 0/);
 
   await page.getByRole('textbox', {name: 'Quantity received'}).fill('13');
 
-  await expect(screens.getText('Type a whole number from 0 to 12.')).toBeVisible();
+  await expect(
+    screens.getText('Type a whole number from 0 to 12.'),
+  ).toBeVisible();
   await expect(screens.getButton('Save')).toBeDisabled();
-  expect(await sql('SELECT status FROM packing_order WHERE id = $1', [orderId])).toEqual([{status: 'assigned'}]);
+  expect(
+    await sql('SELECT status FROM packing_order WHERE id = $1', [orderId]),
+  ).toEqual([{status: 'assigned'}]);
 });
 
-test('removing the open order returns to the list', async ({screens, orderId, sql}) => {
-  await sql('UPDATE packing_order SET removed_at = now() WHERE id = $1', [orderId]);
+test('removing the open order returns to the list', async ({
+  screens,
+  orderId,
+  sql,
+}) => {
+  await sql('UPDATE packing_order SET removed_at = now() WHERE id = $1', [
+    orderId,
+  ]);
 
-  await expect(screens.getText('Packing order changed by dispatch')).toBeVisible();
+  await expect(
+    screens.getText('Packing order changed by dispatch'),
+  ).toBeVisible();
   await expect(screens.getText('No packing orders.')).toBeVisible();
 });

@@ -2,12 +2,17 @@ import {buildDelivery, buildPickup, expect} from './support';
 import {test} from './support/stopFixtures';
 
 const CAMERA_OFF_NOTE = 'Camera off – type codes or enable in Settings.';
-const SCAN_EVENT_QUERY = 'SELECT code, result FROM scan_event WHERE target_id = $1 ORDER BY at';
+const SCAN_EVENT_QUERY =
+  'SELECT code, result FROM scan_event WHERE target_id = $1 ORDER BY at';
 
 test.describe('with the camera permission denied', () => {
   test.use({previewSettings: {cameraPermission: 'blocked'}});
 
-  test('only the typed field shows, and a typed code counts', async ({page, screens, startRun}) => {
+  test('only the typed field shows, and a typed code counts', async ({
+    page,
+    screens,
+    startRun,
+  }) => {
     const pickup = buildPickup({pieces: ['PKG-1', 'PKG-2']});
     await startRun(pickup);
     await screens.arriveAt(pickup);
@@ -20,7 +25,12 @@ test.describe('with the camera permission denied', () => {
     await expect(screens.getText('1 of 2 scanned')).toBeVisible();
   });
 
-  test('the camera starts on return from Settings with the permission', async ({page, phone, screens, startRun}) => {
+  test('the camera starts on return from Settings with the permission', async ({
+    page,
+    phone,
+    screens,
+    startRun,
+  }) => {
     const pickup = buildPickup();
     await startRun(pickup);
     await screens.arriveAt(pickup);
@@ -33,7 +43,12 @@ test.describe('with the camera permission denied', () => {
   });
 });
 
-test('a failed camera can be tried again', async ({page, phone, screens, startRun}) => {
+test('a failed camera can be tried again', async ({
+  page,
+  phone,
+  screens,
+  startRun,
+}) => {
   const pickup = buildPickup();
   await startRun(pickup);
   await phone.updateSettings({isCameraBroken: true});
@@ -46,7 +61,13 @@ test('a failed camera can be tried again', async ({page, phone, screens, startRu
   await expect(page.getByLabel('Camera viewfinder')).toBeVisible();
 });
 
-test('a label in view is one read, and the same code again is a duplicate', async ({page, phone, screens, startRun, sql}) => {
+test('a label in view is one read, and the same code again is a duplicate', async ({
+  page,
+  phone,
+  screens,
+  startRun,
+  sql,
+}) => {
   await page.clock.install();
   const pickup = buildPickup({pieces: ['PKG-1', 'PKG-2', 'PKG-3']});
   await startRun(pickup);
@@ -58,17 +79,29 @@ test('a label in view is one read, and the same code again is a duplicate', asyn
   await phone.scanLabel('PKG-2');
   await screens.typeCodes('PKG-1');
 
-  await expect(screens.getText('Duplicate: PKG-1 is already scanned')).toBeVisible();
+  await expect(
+    screens.getText('Duplicate: PKG-1 is already scanned'),
+  ).toBeVisible();
   await expect(screens.getText('2 of 3 scanned')).toBeVisible();
-  expect(await phone.getHapticPatterns()).toEqual(['success', 'success', 'warning']);
-  await expect.poll(() => sql(SCAN_EVENT_QUERY, [pickup.id])).toEqual([
-    {code: 'PKG-1', result: 'accepted'},
-    {code: 'PKG-2', result: 'accepted'},
-    {code: 'PKG-1', result: 'duplicate'},
+  expect(await phone.getHapticPatterns()).toEqual([
+    'success',
+    'success',
+    'warning',
   ]);
+  await expect
+    .poll(() => sql(SCAN_EVENT_QUERY, [pickup.id]))
+    .toEqual([
+      {code: 'PKG-1', result: 'accepted'},
+      {code: 'PKG-2', result: 'accepted'},
+      {code: 'PKG-1', result: 'duplicate'},
+    ]);
 });
 
-test('a wedge scanner sends codes back to back into the field', async ({page, screens, startRun}) => {
+test('a wedge scanner sends codes back to back into the field', async ({
+  page,
+  screens,
+  startRun,
+}) => {
   const pickup = buildPickup({pieces: ['PKG-1', 'PKG-2']});
   await startRun(pickup);
   await screens.arriveAt(pickup);
@@ -81,25 +114,43 @@ test('a wedge scanner sends codes back to back into the field', async ({page, sc
   await expect(screens.getCodeField()).toBeFocused();
 });
 
-test("another stop's label is named, and becomes an extra only with a note", async ({page, screens, startRun, sql}) => {
+test("another stop's label is named, and becomes an extra only with a note", async ({
+  page,
+  screens,
+  startRun,
+  sql,
+}) => {
   const pickup = buildPickup();
   await startRun(pickup, buildDelivery({pieces: ['PKG-9']}));
   await screens.arriveAt(pickup);
 
   await screens.typeCodes('PKG-9');
-  await expect(screens.getText('PKG-9 belongs to stop 2, Mercer Dental')).toBeVisible();
+  await expect(
+    screens.getText('PKG-9 belongs to stop 2, Mercer Dental'),
+  ).toBeVisible();
   await screens.pressButtons('Add as extra');
   await expect(screens.getButton('Add piece')).toBeDisabled();
-  await page.getByRole('textbox', {name: 'Note (required)'}).fill('Added at the dock');
+  await page
+    .getByRole('textbox', {name: 'Note (required)'})
+    .fill('Added at the dock');
   await screens.pressButtons('Add piece');
 
   await expect(screens.getText('1 to go · 1 extra')).toBeVisible();
   await expect
-    .poll(() => sql('SELECT barcode, extra_note FROM piece WHERE stop_id = $1 AND NOT expected', [pickup.id]))
+    .poll(() =>
+      sql(
+        'SELECT barcode, extra_note FROM piece WHERE stop_id = $1 AND NOT expected',
+        [pickup.id],
+      ),
+    )
     .toEqual([{barcode: 'PKG-9', extra_note: 'Added at the dock'}]);
 });
 
-test('an undo is recorded, and scanning the last piece again does not advance twice', async ({screens, startRun, sql}) => {
+test('an undo is recorded, and scanning the last piece again does not advance twice', async ({
+  screens,
+  startRun,
+  sql,
+}) => {
   const delivery = buildDelivery();
   await startRun(delivery);
   await screens.arriveAt(delivery);
@@ -112,13 +163,21 @@ test('an undo is recorded, and scanning the last piece again does not advance tw
   await screens.typeCodes('PKG-1');
 
   await expect
-    .poll(async () => (await sql(SCAN_EVENT_QUERY, [delivery.id])).map(({result}) => result))
+    .poll(async () =>
+      (await sql(SCAN_EVENT_QUERY, [delivery.id])).map(({result}) => result),
+    )
     .toEqual(['accepted', 'undone', 'accepted']);
   await screens.expectStep('Scan');
 });
 
-test('a stop of 300 pieces renders only the rows near the screen', async ({page, screens, startRun}) => {
-  const pickup = buildPickup({pieces: Array.from({length: 300}, (_, index) => `PKG-${index + 1}`)});
+test('a stop of 300 pieces renders only the rows near the screen', async ({
+  page,
+  screens,
+  startRun,
+}) => {
+  const pickup = buildPickup({
+    pieces: Array.from({length: 300}, (_, index) => `PKG-${index + 1}`),
+  });
   await startRun(pickup);
   await screens.arriveAt(pickup);
 
@@ -128,10 +187,19 @@ test('a stop of 300 pieces renders only the rows near the screen', async ({page,
   expect(await page.getByLabel('Not scanned').count()).toBeLessThan(40);
 });
 
-test('a label scanned from Manifest shows its stop and seat without scanning the piece', async ({phone, driver, screens, startRun, sql}) => {
+test('a label scanned from Manifest shows its stop and seat without scanning the piece', async ({
+  phone,
+  driver,
+  screens,
+  startRun,
+  sql,
+}) => {
   const delivery = buildDelivery();
   await startRun(delivery);
-  await sql("UPDATE piece SET seat_id = (SELECT id FROM package_seat WHERE org_id = $2 AND label = 'L2-Front') WHERE stop_id = $1", [delivery.id, driver.organizationId]);
+  await sql(
+    "UPDATE piece SET seat_id = (SELECT id FROM package_seat WHERE org_id = $2 AND label = 'L2-Front') WHERE stop_id = $1",
+    [delivery.id, driver.organizationId],
+  );
   await screens.pressButtons('Back', 'Scan a label');
 
   await phone.scanLabel('pkg-1');

@@ -4,9 +4,16 @@ import {buildDelivery, buildPickup, buildWorkOrder, expect} from './support';
 import {test} from './support/stopFixtures';
 
 const JPEG_SIGNATURE = 'ffd8ff';
-const STOP_STATUS_QUERY = 'SELECT status, refusal_reason FROM stop WHERE id = $1';
+const STOP_STATUS_QUERY =
+  'SELECT status, refusal_reason FROM stop WHERE id = $1';
 
-test('a pickup and its delivery go through all six steps into PostgreSQL and onto the disk', async ({phone, screens, startRun, sql, server}) => {
+test('a pickup and its delivery go through all six steps into PostgreSQL and onto the disk', async ({
+  phone,
+  screens,
+  startRun,
+  sql,
+  server,
+}) => {
   const pickup = buildPickup({pieces: ['PKG-1', 'PKG-2']});
   const delivery = buildDelivery({pickup});
   const stopIds = [pickup.id, delivery.id];
@@ -36,32 +43,77 @@ test('a pickup and its delivery go through all six steps into PostgreSQL and ont
         [stopIds],
       ),
     )
-    .toEqual(Array(2).fill({status: 'completed', pieces_confirmed: 2, seat_label: 'L2-Front'}));
+    .toEqual(
+      Array(2).fill({
+        status: 'completed',
+        pieces_confirmed: 2,
+        seat_label: 'L2-Front',
+      }),
+    );
   expect(
-    await sql('SELECT target_id, code, method, result FROM scan_event WHERE target_id = ANY($1) ORDER BY at', [stopIds]),
+    await sql(
+      'SELECT target_id, code, method, result FROM scan_event WHERE target_id = ANY($1) ORDER BY at',
+      [stopIds],
+    ),
   ).toEqual([
     {target_id: pickup.id, code: 'PKG-1', method: 'camera', result: 'accepted'},
     {target_id: pickup.id, code: 'PKG-2', method: 'typed', result: 'accepted'},
-    {target_id: delivery.id, code: 'PKG-2', method: 'typed', result: 'accepted'},
-    {target_id: delivery.id, code: 'PKG-1', method: 'typed', result: 'accepted'},
+    {
+      target_id: delivery.id,
+      code: 'PKG-2',
+      method: 'typed',
+      result: 'accepted',
+    },
+    {
+      target_id: delivery.id,
+      code: 'PKG-1',
+      method: 'typed',
+      result: 'accepted',
+    },
   ]);
-  const pages = await sql<{id: string}>('SELECT unnest(page_paths) AS id FROM paperwork_doc WHERE stop_id = ANY($1)', [stopIds]);
-  const files = await Promise.all(pages.map(({id}) => readFile(join(server.fileDirectory, id.slice(0, 2), id))));
-  expect(files.map(bytes => bytes.toString('hex', 0, 3))).toEqual([JPEG_SIGNATURE, JPEG_SIGNATURE]);
+  const pages = await sql<{id: string}>(
+    'SELECT unnest(page_paths) AS id FROM paperwork_doc WHERE stop_id = ANY($1)',
+    [stopIds],
+  );
+  const files = await Promise.all(
+    pages.map(({id}) =>
+      readFile(join(server.fileDirectory, id.slice(0, 2), id)),
+    ),
+  );
+  expect(files.map(bytes => bytes.toString('hex', 0, 3))).toEqual([
+    JPEG_SIGNATURE,
+    JPEG_SIGNATURE,
+  ]);
 });
 
-test('a signed one-piece delivery takes seven taps from the next-stop card back to Work Order', async ({page, phone, driver, screens, sql}) => {
+test('a signed one-piece delivery takes seven taps from the next-stop card back to Work Order', async ({
+  page,
+  phone,
+  driver,
+  screens,
+  sql,
+}) => {
   const delivery = buildDelivery();
-  const nextDelivery = buildDelivery({name: 'Orchard Market', pieces: ['PKG-2']});
-  await driver.assignPlan({workOrders: [buildWorkOrder({stops: [delivery, nextDelivery]})]});
-  await sql('UPDATE piece SET seat_id = (SELECT id FROM package_seat WHERE org_id = $2 LIMIT 1) WHERE stop_id = $1', [delivery.id, driver.organizationId]);
+  const nextDelivery = buildDelivery({
+    name: 'Orchard Market',
+    pieces: ['PKG-2'],
+  });
+  await driver.assignPlan({
+    workOrders: [buildWorkOrder({stops: [delivery, nextDelivery]})],
+  });
+  await sql(
+    'UPDATE piece SET seat_id = (SELECT id FROM package_seat WHERE org_id = $2 LIMIT 1) WHERE stop_id = $1',
+    [delivery.id, driver.organizationId],
+  );
   await phone.signIn(driver);
   await screens.pressButtons(/WO-1001/, 'Start run');
   await screens.getButton('End run').waitFor();
   const tapCounter = await page.evaluateHandle(() => {
     const counter = {count: 0};
     const countTap = ({target}: Event) => {
-      counter.count += Number(!(target as Element).closest('[aria-label="Signature pad"]'));
+      counter.count += Number(
+        !(target as Element).closest('[aria-label="Signature pad"]'),
+      );
     };
     addEventListener('pointerdown', countTap, {capture: true});
     return counter;
@@ -71,17 +123,32 @@ test('a signed one-piece delivery takes seven taps from the next-stop card back 
   await phone.scanLabel('PKG-1');
   await screens.pressButtons(/^Add signature/);
   await screens.drawSignature('J. Okafor');
-  await screens.pressButtons('Done', 'Stamp', 'Continue', 'Continue', 'Confirm');
+  await screens.pressButtons(
+    'Done',
+    'Stamp',
+    'Continue',
+    'Continue',
+    'Confirm',
+  );
 
   await expect(screens.getText('Next · Stop 2 · Delivery')).toBeVisible();
   expect(await tapCounter.jsonValue()).toEqual({count: 7});
   await expect
-    .poll(() => sql('SELECT status, stamped, signer_name FROM stop JOIN paperwork_doc ON stop_id = stop.id WHERE stop.id = $1', [delivery.id]))
+    .poll(() =>
+      sql(
+        'SELECT status, stamped, signer_name FROM stop JOIN paperwork_doc ON stop_id = stop.id WHERE stop.id = $1',
+        [delivery.id],
+      ),
+    )
     .toEqual([{status: 'completed', stamped: true, signer_name: 'J. Okafor'}]);
 });
 
 test.describe('hold', () => {
-  test('a delivery is locked until its pickup is completed', async ({page, screens, startRun}) => {
+  test('a delivery is locked until its pickup is completed', async ({
+    page,
+    screens,
+    startRun,
+  }) => {
     const pickup = buildPickup({pieces: []});
     const delivery = buildDelivery({pickup, pieces: ['PKG-1']});
     await startRun(pickup, delivery);
@@ -104,7 +171,11 @@ test.describe('hold', () => {
     await expect(screens.getCodeField()).toBeVisible();
   });
 
-  test('a refused pickup leaves its delivery held and offers to call dispatch', async ({phone, screens, startRun}) => {
+  test('a refused pickup leaves its delivery held and offers to call dispatch', async ({
+    phone,
+    screens,
+    startRun,
+  }) => {
     const pickup = buildPickup();
     const delivery = buildDelivery({pickup});
     await startRun(pickup, delivery);
@@ -117,16 +188,26 @@ test.describe('hold', () => {
     await screens.expectStep('Arrive');
     await screens.pressButtons('Call dispatch');
 
-    await expect(screens.getText('Pickup refused – contact dispatch')).toBeVisible();
-    expect(JSON.stringify(await phone.getExternalAppCalls())).toContain('+1 312 555 0100');
+    await expect(
+      screens.getText('Pickup refused – contact dispatch'),
+    ).toBeVisible();
+    expect(JSON.stringify(await phone.getExternalAppCalls())).toContain(
+      '+1 312 555 0100',
+    );
   });
 
-  test('a piece that a partial pickup left behind shows Not picked up', async ({screens, startRun}) => {
+  test('a piece that a partial pickup left behind shows Not picked up', async ({
+    screens,
+    startRun,
+  }) => {
     const pickup = buildPickup();
     const delivery = buildDelivery({pickup});
     await startRun(pickup, delivery);
     await screens.arriveAt(pickup);
-    await screens.pressButtons('Continue with 1 missing', 'Continue without paperwork');
+    await screens.pressButtons(
+      'Continue with 1 missing',
+      'Continue without paperwork',
+    );
     await screens.selectOption('Partial');
     await screens.pressButtons('Continue', 'Confirm');
 
@@ -137,22 +218,39 @@ test.describe('hold', () => {
 });
 
 test.describe('arrival', () => {
-  test.use({previewSettings: {position: {lat: 41.9, lng: -87.6298, accuracyMeters: 10}}});
+  test.use({
+    previewSettings: {position: {lat: 41.9, lng: -87.6298, accuracyMeters: 10}},
+  });
 
-  test('far from the stop, Arrive warns and still records the position', async ({screens, startRun, sql}) => {
+  test('far from the stop, Arrive warns and still records the position', async ({
+    screens,
+    startRun,
+    sql,
+  }) => {
     const delivery = buildDelivery();
     await startRun(delivery);
     await screens.getStopRow(delivery).click();
 
-    await expect(screens.getText(/^You are 1\.5\smi from this stop/)).toBeVisible();
+    await expect(
+      screens.getText(/^You are 1\.5\smi from this stop/),
+    ).toBeVisible();
     await screens.pressButtons('Arrive');
 
     await expect
-      .poll(() => sql('SELECT status, arrival_lat FROM stop WHERE id = $1', [delivery.id]))
+      .poll(() =>
+        sql('SELECT status, arrival_lat FROM stop WHERE id = $1', [
+          delivery.id,
+        ]),
+      )
       .toEqual([{status: 'arrived', arrival_lat: 41.9}]);
   });
 
-  test('Arrive before the run offers to start it', async ({phone, driver, screens, sql}) => {
+  test('Arrive before the run offers to start it', async ({
+    phone,
+    driver,
+    screens,
+    sql,
+  }) => {
     const workOrder = buildWorkOrder();
     await driver.assignPlan({workOrders: [workOrder]});
     await phone.signIn(driver);
@@ -160,11 +258,20 @@ test.describe('arrival', () => {
     await screens.pressButtons(/WO-1001/, 'Arrive', 'Start run and arrive');
 
     await screens.expectStep('Scan');
-    await expect.poll(() => sql('SELECT status FROM work_order WHERE id = $1', [workOrder.id])).toEqual([{status: 'in_progress'}]);
+    await expect
+      .poll(() =>
+        sql('SELECT status FROM work_order WHERE id = $1', [workOrder.id]),
+      )
+      .toEqual([{status: 'in_progress'}]);
   });
 });
 
-test('an assigned seat shows on the piece and on the closed stop', async ({page, screens, startRun, sql}) => {
+test('an assigned seat shows on the piece and on the closed stop', async ({
+  page,
+  screens,
+  startRun,
+  sql,
+}) => {
   const pickup = buildPickup();
   await startRun(pickup);
   await screens.arriveAt(pickup);
@@ -175,9 +282,16 @@ test('an assigned seat shows on the piece and on the closed stop', async ({page,
   await screens.selectOption('L2-Front');
   await screens.pressButtons('Put 1 piece in L2-Front');
 
-  await expect(page.getByRole('checkbox', {name: /PKG-1/})).toContainText('L2-Front');
+  await expect(page.getByRole('checkbox', {name: /PKG-1/})).toContainText(
+    'L2-Front',
+  );
   await expect
-    .poll(() => sql('SELECT label FROM piece JOIN package_seat ON package_seat.id = seat_id WHERE stop_id = $1', [pickup.id]))
+    .poll(() =>
+      sql(
+        'SELECT label FROM piece JOIN package_seat ON package_seat.id = seat_id WHERE stop_id = $1',
+        [pickup.id],
+      ),
+    )
     .toEqual([{label: 'L2-Front'}]);
   await screens.pressButtons('Continue', 'Continue without paperwork');
   await screens.selectOption('Partial');
@@ -188,11 +302,19 @@ test('an assigned seat shows on the piece and on the closed stop', async ({page,
 });
 
 test.describe('outcome', () => {
-  test('a refusal needs a reason and leaves the delivered count unchanged', async ({page, screens, startRun, sql}) => {
+  test('a refusal needs a reason and leaves the delivered count unchanged', async ({
+    page,
+    screens,
+    startRun,
+    sql,
+  }) => {
     const delivery = buildDelivery();
     await startRun(delivery);
     await screens.arriveAt(delivery);
-    await screens.pressButtons('Continue with 1 missing', 'Continue without paperwork');
+    await screens.pressButtons(
+      'Continue with 1 missing',
+      'Continue without paperwork',
+    );
     await screens.selectOption('Refused');
 
     await expect(screens.getButton('Mark refused')).toBeDisabled();
@@ -202,25 +324,46 @@ test.describe('outcome', () => {
     await expect(screens.getStopRow(delivery)).toContainText('Refused');
     await screens.pressButtons('Back');
     await expect(screens.getText('0 delivered')).toBeVisible();
-    await expect.poll(() => sql(STOP_STATUS_QUERY, [delivery.id])).toEqual([{status: 'refused', refusal_reason: 'Damaged'}]);
+    await expect
+      .poll(() => sql(STOP_STATUS_QUERY, [delivery.id]))
+      .toEqual([{status: 'refused', refusal_reason: 'Damaged'}]);
   });
 
-  test('Completed is locked and says what is missing', async ({page, screens, startRun}) => {
+  test('Completed is locked and says what is missing', async ({
+    page,
+    screens,
+    startRun,
+  }) => {
     const delivery = buildDelivery();
     await startRun(delivery);
     await screens.arriveAt(delivery);
 
-    await screens.pressButtons('Continue with 1 missing', 'Continue without paperwork');
+    await screens.pressButtons(
+      'Continue with 1 missing',
+      'Continue without paperwork',
+    );
 
-    await expect(page.getByRole('radio', {name: 'Completed Scan 1 more piece and add paperwork first'})).toBeDisabled();
+    await expect(
+      page.getByRole('radio', {
+        name: 'Completed Scan 1 more piece and add paperwork first',
+      }),
+    ).toBeDisabled();
     await expect(screens.getButton('Choose an outcome')).toBeDisabled();
   });
 
-  test('a double tap on Confirm creates one receipt', async ({screens, startRun, sql, driver}) => {
+  test('a double tap on Confirm creates one receipt', async ({
+    screens,
+    startRun,
+    sql,
+    driver,
+  }) => {
     const delivery = buildDelivery();
     await startRun(delivery);
     await screens.arriveAt(delivery);
-    await screens.pressButtons('Continue with 1 missing', 'Continue without paperwork');
+    await screens.pressButtons(
+      'Continue with 1 missing',
+      'Continue without paperwork',
+    );
     await screens.selectOption('Partial');
     await screens.pressButtons('Continue');
 
@@ -231,13 +374,26 @@ test.describe('outcome', () => {
 
     await expect(screens.getStopRow(delivery)).toContainText('Partial');
     await expect
-      .poll(() => sql('SELECT pieces_confirmed FROM piece_receipt WHERE source_id = $1 AND pdf_path IS NOT NULL', [delivery.id]))
+      .poll(() =>
+        sql(
+          'SELECT pieces_confirmed FROM piece_receipt WHERE source_id = $1 AND pdf_path IS NOT NULL',
+          [delivery.id],
+        ),
+      )
       .toEqual([{pieces_confirmed: 0}]);
-    expect(await sql('SELECT 1 FROM outbox_conflict WHERE driver_id = $1', [driver.id])).toEqual([]);
+    expect(
+      await sql('SELECT 1 FROM outbox_conflict WHERE driver_id = $1', [
+        driver.id,
+      ]),
+    ).toEqual([]);
   });
 });
 
-test('after process death offline, the flow resumes with its scans, seats and pages', async ({phone, screens, startRun}) => {
+test('after process death offline, the flow resumes with its scans, seats and pages', async ({
+  phone,
+  screens,
+  startRun,
+}) => {
   const pickup = buildPickup();
   await startRun(pickup);
   await phone.updateSettings({isOnline: false});
@@ -257,7 +413,11 @@ test('after process death offline, the flow resumes with its scans, seats and pa
   await expect(screens.getButton(/^Scanned PKG-1/)).toContainText('L2-Front');
 });
 
-test('removing the open stop returns to Work Order and keeps its draft paperwork', async ({screens, startRun, sql}) => {
+test('removing the open stop returns to Work Order and keeps its draft paperwork', async ({
+  screens,
+  startRun,
+  sql,
+}) => {
   const delivery = buildDelivery();
   await startRun(delivery, buildPickup());
   await screens.arriveAt(delivery);
@@ -270,6 +430,11 @@ test('removing the open stop returns to Work Order and keeps its draft paperwork
   await expect(screens.getButton('End run')).toBeVisible();
   await expect(screens.getStopRow(delivery)).toBeHidden();
   await expect
-    .poll(() => sql('SELECT cardinality(page_paths) AS page_count FROM paperwork_doc WHERE stop_id = $1', [delivery.id]))
+    .poll(() =>
+      sql(
+        'SELECT cardinality(page_paths) AS page_count FROM paperwork_doc WHERE stop_id = $1',
+        [delivery.id],
+      ),
+    )
     .toEqual([{page_count: 1}]);
 });

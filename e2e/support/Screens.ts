@@ -37,7 +37,9 @@ export class Screens {
   }
 
   expectStep(name: string) {
-    return expect(this.page.getByRole('tab', {name, exact: true, selected: true})).toBeVisible();
+    return expect(
+      this.page.getByRole('tab', {name, exact: true, selected: true}),
+    ).toBeVisible();
   }
 
   async typeCodes(...codes: string[]) {
@@ -61,12 +63,18 @@ export class Screens {
   }
 
   async drawSignature(signerName: string) {
-    await this.page.getByRole('textbox', {name: 'Signer name'}).fill(signerName);
+    await this.page
+      .getByRole('textbox', {name: 'Signer name'})
+      .fill(signerName);
     const pad = this.page.getByLabel('Signature pad');
     const {mouse} = this.page;
     await pad.hover({position: {x: 40, y: 120}});
     await mouse.down();
-    for (const position of [{x: 90, y: 60}, {x: 150, y: 140}, {x: 240, y: 80}]) {
+    for (const position of [
+      {x: 90, y: 60},
+      {x: 150, y: 140},
+      {x: 240, y: 80},
+    ]) {
       await pad.hover({position});
     }
     await mouse.up();

@@ -4,6 +4,7 @@ export * from './ButtonRow';
 export * from './Card';
 export * from './Chip';
 export * from './ConfirmSheet';
+export * from './ContinueButton';
 export * from './EmptyState';
 export * from './Header';
 export * from './Icon';

@@ -87,7 +87,7 @@ export function ScanPanel({feedback, isPaused, onScan}: ScanPanelProps) {
         />
       );
     }
-    return isKeyboardVisible ? null : (
+    return (
       <Viewfinder
         hasPermission={permission === 'granted'}
         onCodeRead={handleCameraRead}
@@ -116,14 +116,16 @@ export function ScanPanel({feedback, isPaused, onScan}: ScanPanelProps) {
     ) : null;
   }
 
+  // The keyboard leaves room for little more than the result and the field.
   return (
     <>
-      {renderCamera()}
+      {!isKeyboardVisible && renderCamera()}
       {renderMessage()}
       <CodeField
         shouldFocus={!isCameraAvailable && !isPaused}
         onSubmit={rawCode => submitInput({rawCode, method: 'typed'})}
       />
+      {isKeyboardVisible && !isCameraAvailable && renderCamera()}
     </>
   );
 }

@@ -63,12 +63,13 @@ const useStyles = createStyles(colors => ({
   viewfinder: {
     alignItems: 'center',
     justifyContent: 'center',
+    minHeight: 128,
     overflow: 'hidden',
     borderRadius: radii.card,
     backgroundColor: colors.viewfinder,
   },
   frame: {
-    width: '58%',
+    width: '54%',
     height: '54%',
     borderWidth: 3,
     borderColor: colors.onViewfinder,

@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {stepLineQuantity} from '@/entities/packing-order/model/lineActions';
 import {
   getQuantity,
@@ -11,8 +11,8 @@ import {useCommit} from '@/entities/work/model/useCommit';
 import type {PackingLine} from '@/shared/api/types';
 import {useTranslation} from '@/shared/i18n';
 import {usePlatform} from '@/shared/platform/PlatformContext';
-import {spacing, touchTarget} from '@/shared/theme';
-import {IconButton, IconTile, ProgressBar, Text, Touchable} from '@/shared/ui';
+import {createStyles, radii, spacing, touchTarget} from '@/shared/theme';
+import {Icon, IconButton, ProgressBar, Text, Touchable} from '@/shared/ui';
 
 interface PackingLineRowProps {
   line: PackingLine;
@@ -26,6 +26,7 @@ export const PackingLineRow = memo(function PackingLineRow({
   onEdit,
 }: PackingLineRowProps) {
   const {t} = useTranslation('packing');
+  const styles = useStyles();
   const commit = useCommit();
   const {haptics} = usePlatform();
   const code = normalizeBarcode(line.sku);
@@ -72,7 +73,7 @@ export const PackingLineRow = memo(function PackingLineRow({
         </Touchable>
         {quantity >= total ? (
           <View style={styles.done}>
-            <IconTile icon="check" tone="success" />
+            <Icon name="check" color="success" />
           </View>
         ) : (
           <IconButton
@@ -88,7 +89,7 @@ export const PackingLineRow = memo(function PackingLineRow({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(colors => ({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -110,5 +111,12 @@ const styles = StyleSheet.create({
     minHeight: touchTarget.minimum,
     paddingHorizontal: spacing.xs,
   },
-  done: {width: touchTarget.minimum, alignItems: 'center'},
-});
+  done: {
+    width: touchTarget.minimum,
+    height: touchTarget.minimum,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+    backgroundColor: colors.successTint,
+  },
+}));

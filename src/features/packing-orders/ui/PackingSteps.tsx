@@ -1,11 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {PaperworkPanel} from '@/entities/paperwork/ui/PaperworkPanel';
 import type {PackingOrder} from '@/shared/api/types';
 import {joinDetails} from '@/shared/format';
 import {useTranslation} from '@/shared/i18n';
 import {
   Button,
+  ContinueButton,
   Header,
   ReasonSheet,
   Screen,
@@ -25,6 +27,7 @@ export function PackingSteps({order}: {order: PackingOrder}) {
   const flow = usePackingFlow(order);
   const {step, unreceivedCount, unpackedCount, shortPackReason} = flow;
   const [isShortPackOpen, setIsShortPackOpen] = useState(false);
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const phase = step === 'receive' ? 'receive' : 'pack';
 
   const header = (
@@ -75,13 +78,10 @@ export function PackingSteps({order}: {order: PackingOrder}) {
   }
 
   const receiveFooter = (
-    <Button
-      variant={unreceivedCount > 0 ? 'tonal' : 'primary'}
-      label={
-        unreceivedCount > 0
-          ? t('receiveShort', {count: unreceivedCount})
-          : t('startPacking')
-      }
+    <ContinueButton
+      isStepDone={unreceivedCount === 0}
+      unfinishedLabel={t('receiveShort', {count: unreceivedCount})}
+      doneLabel={t('startPacking')}
       onPress={flow.startPacking}
     />
   );
@@ -95,7 +95,7 @@ export function PackingSteps({order}: {order: PackingOrder}) {
         isDisabled={unpackedCount > 0}
         onPress={() => flow.openCompletion(null)}
       />
-      {unpackedCount > 0 && (
+      {unpackedCount > 0 && !isKeyboardVisible && (
         <Button
           variant="text"
           label={t('shortPack.open')}

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import type {StopOutcome} from '@/entities/stop/model/closeStop';
 import {STOP_STATUS_APPEARANCE} from '@/entities/stop/ui/stopAppearance';
 import {useTranslation} from '@/shared/i18n';
@@ -23,6 +23,8 @@ export function OutcomeOption({
   const {t} = useTranslation('stop');
   const styles = useStyles();
   const {icon, tone} = STOP_STATUS_APPEARANCE[status];
+  // With large text, the outcome's name needs the tile's width.
+  const hasRoomForTile = useWindowDimensions().fontScale < 1.5;
   const radioIcon = isSelected ? 'radiobox-marked' : 'radiobox-blank';
 
   return (
@@ -36,7 +38,9 @@ export function OutcomeOption({
         isSelected && styles.selected,
         isLocked && styles.locked,
       ]}>
-      <IconTile icon={icon} tone={isLocked ? 'neutral' : tone} />
+      {hasRoomForTile && (
+        <IconTile icon={icon} tone={isLocked ? 'neutral' : tone} />
+      )}
       <View style={styles.texts}>
         <Text variant="cardTitle" color={isLocked ? 'neutral' : 'text'}>
           {t(`status.${status}`)}

@@ -1,21 +1,20 @@
 import {PaperworkPanel} from '@/entities/paperwork/ui/PaperworkPanel';
 import {useTranslation} from '@/shared/i18n';
-import {Button, Screen} from '@/shared/ui';
+import {ContinueButton, Screen} from '@/shared/ui';
 import type {StepProps} from './stepProps';
 import {StepTitle} from './StepTitle';
 
 export function PaperworkStep({flow, header}: StepProps) {
-  const {t} = useTranslation(['stopFlow', 'common']);
+  const {t} = useTranslation('stopFlow');
   const {stop, documents, scannedCount, expectedCount} = flow.progress;
-  const hasPaperwork = documents.length > 0;
 
   return (
     <Screen
       header={header}
       footer={
-        <Button
-          variant={hasPaperwork ? 'primary' : 'tonal'}
-          label={hasPaperwork ? t('common:continue') : t('paperwork.skip')}
+        <ContinueButton
+          isStepDone={documents.length > 0}
+          unfinishedLabel={t('paperwork.skip')}
           onPress={flow.openNextStep}
         />
       }>

@@ -6,8 +6,8 @@ import {ScanPanel} from '@/entities/scan/ui/ScanPanel';
 import {joinDetails} from '@/shared/format';
 import {useTranslation} from '@/shared/i18n';
 import {
-  Button,
   ConfirmSheet,
+  ContinueButton,
   Icon,
   Screen,
   Text,
@@ -25,7 +25,7 @@ export function ScanStep({
   header,
   isPaused,
 }: StepProps & {isPaused: boolean}) {
-  const {t} = useTranslation(['stopFlow', 'common']);
+  const {t} = useTranslation('stopFlow');
   const {stop, pieces, expectedCount, scannedCount, missingCount, extraCount} =
     flow.progress;
   const scanning = usePieceScanning(stop.id, flow.advanceAfterLastScan);
@@ -59,13 +59,9 @@ export function ScanStep({
       isScrollable={false}
       header={header}
       footer={
-        <Button
-          variant={missingCount > 0 ? 'tonal' : 'primary'}
-          label={
-            missingCount > 0
-              ? t('scan.continueMissing', {count: missingCount})
-              : t('common:continue')
-          }
+        <ContinueButton
+          isStepDone={missingCount === 0}
+          unfinishedLabel={t('scan.continueMissing', {count: missingCount})}
           onPress={flow.openNextStep}
         />
       }>

@@ -3,6 +3,7 @@ import {useTranslation} from '@/shared/i18n';
 import {
   Banner,
   Button,
+  ContinueButton,
   EmptyState,
   Icon,
   Screen,
@@ -104,7 +105,7 @@ function SeatsFooter({
   flow: StopFlow;
   selection: SeatSelection;
 }) {
-  const {t} = useTranslation(['stopFlow', 'common']);
+  const {t} = useTranslation('stopFlow');
   const {selectedSeat, selectedCount} = selection;
   const unseatedCount = flow.progress.unseatedPieces.length;
 
@@ -142,9 +143,9 @@ function SeatsFooter({
     );
   }
   return (
-    <Button
-      variant={unseatedCount > 0 ? 'tonal' : 'primary'}
-      label={unseatedCount > 0 ? t('seats.skip') : t('common:continue')}
+    <ContinueButton
+      isStepDone={unseatedCount === 0}
+      unfinishedLabel={t('seats.skip')}
       onPress={flow.openNextStep}
     />
   );

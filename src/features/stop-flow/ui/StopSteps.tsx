@@ -48,7 +48,7 @@ export function StopSteps({stop, isClosing, onConfirm}: StopStepsProps) {
       actions={
         STEPS_WITH_HEADER_REFUSAL.includes(flow.step) && (
           <IconButton
-            icon="close-octagon-outline"
+            icon="alert-octagon-outline"
             label={t('refusal.open')}
             color="onHeader"
             onPress={openRefusal}

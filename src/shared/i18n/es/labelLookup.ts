@@ -2,7 +2,7 @@ import type {labelLookup as english} from '../en/labelLookup';
 
 export const labelLookup: typeof english = {
   title: 'Escanear etiqueta',
-  subtitle: 'Encuentra su parada y su lugar',
+  subtitle: 'Encuentra su parada y posición',
   found_one: '{{code}} está en {{count}} parada',
   found_other: '{{code}} está en {{count}} paradas',
   unknown: '{{code}} no está en ninguna de tus paradas',

@@ -2,7 +2,7 @@ import type {scan as english} from '../en/scan';
 
 export const scan: typeof english = {
   viewfinder: 'Visor de la cámara',
-  hint: 'Escanea una etiqueta o escribe su código',
+  hint: 'Escanea o escribe un código',
   typeCode: 'Escribir código',
   submit: 'Enviar',
   torchOn: 'Encender la linterna',

@@ -1,7 +1,7 @@
 import type {stopFlow as english} from '../en/stopFlow';
 
 export const stopFlow: typeof english = {
-  position: 'Parada {{seq}} de {{total}}',
+  position: 'Parada {{seq}}\u00a0de\u00a0{{total}}',
   changedByDispatch: 'Despacho cambió la parada',
   countOf: '{{value}} de {{total}}',
   shortCount_one: 'falta {{count}}',
@@ -13,18 +13,18 @@ export const stopFlow: typeof english = {
   steps: {
     arrive: 'Llegada',
     scan: 'Escaneo',
-    seats: 'Lugares',
-    paperwork: 'Papeles',
+    seats: 'Posiciones',
+    paperwork: 'Documentos',
     outcome: 'Resultado',
     confirm: 'Confirmar',
   },
   runOffer: {
     start: {
-      title: '¿Iniciar el recorrido {{number}}?',
+      title: '¿Iniciar {{number}}?',
       confirm: 'Iniciar y llegar',
     },
     resume: {
-      title: '¿Reanudar el recorrido {{number}}?',
+      title: '¿Reanudar {{number}}?',
       confirm: 'Reanudar y llegar',
     },
     description:
@@ -81,29 +81,29 @@ export const stopFlow: typeof english = {
   },
   seats: {
     title: '¿Dónde va?',
-    count: '{{seatedCount}} de {{total}} con lugar',
-    inVehicle: 'Lugares en {{vehicle}}',
-    full: 'Lleno',
+    count: '{{seatedCount}} de {{total}} con posición',
+    inVehicle: 'Posiciones en {{vehicle}}',
+    full: 'Llena',
     overCapacity:
-      '{{seat}} admite {{capacity}} y se excedería. Aún puedes usarlo.',
+      '{{seat}} admite {{capacity}} y se excedería. Aún puedes usarla.',
     assign_one: 'Poner {{count}} pieza en {{seat}}',
     assign_other: 'Poner {{count}} piezas en {{seat}}',
-    chooseSeat_one: 'Elige lugar para {{count}} pieza',
-    chooseSeat_other: 'Elige lugar para {{count}} piezas',
+    chooseSeat_one: 'Elige posición para {{count}} pieza',
+    chooseSeat_other: 'Elige posición para {{count}} piezas',
     choosePieces: 'Selecciona las piezas',
     selectAll: 'Seleccionar todas',
     clear: 'Quitar la selección',
-    skip: 'Continuar sin lugares',
+    skip: 'Continuar sin posiciones',
     noSeats: {
-      title: 'Este vehículo no tiene lugares',
-      description: 'No hay nada que asignar. Continúa con los papeles.',
+      title: 'Este vehículo no tiene posiciones',
+      description: 'No hay nada que asignar. Continúa con los documentos.',
     },
     noPieces: {
       title: 'Nada que acomodar',
       description: 'Las piezas aparecen aquí cuando las escaneas.',
     },
   },
-  paperwork: {skip: 'Continuar sin papeles'},
+  paperwork: {skip: 'Continuar sin documentos'},
   outcome: {
     title: '¿Cómo resultó?',
     choose: 'Elige un resultado',
@@ -111,18 +111,18 @@ export const stopFlow: typeof english = {
     pieces_other: '{{scannedCount}} de {{count}} piezas',
     needsPieces_one: 'Primero escanea {{count}} pieza más',
     needsPieces_other: 'Primero escanea {{count}} piezas más',
-    needsBoth_one: 'Primero escanea {{count}} pieza más y agrega papeles',
-    needsBoth_other: 'Primero escanea {{count}} piezas más y agrega papeles',
+    needsBoth_one: 'Primero escanea {{count}} pieza más y agrega documentos',
+    needsBoth_other: 'Primero escanea {{count}} piezas más y agrega documentos',
     needsPaperwork: 'Primero agrega una firma, un documento o una foto',
     nothingShort: 'No falta nada. Deshaz un escaneo si una pieza se quedó.',
-    noPaperwork: 'sin papeles',
+    noPaperwork: 'sin documentos',
     refused: {pickup: 'No se recogió nada', delivery: 'No se entregó nada'},
   },
   refusal: {
-    open: 'No puedo completar esta parada',
+    open: 'No puedo completarla',
     title: '¿Por qué se rechazó?',
     description: 'Despacho verá este motivo.',
-    confirm: 'Marcar rechazada',
+    confirm: 'Rechazar',
     presets: {
       damaged: 'Dañado',
       closed: 'Cerrado',
