@@ -210,3 +210,18 @@ test('a label scanned from Manifest shows its stop and seat without scanning the
   await screens.pressButtons('Arrive');
   await expect(screens.getText('0 of 1 scanned')).toBeVisible();
 });
+
+test('the camera is released while another screen covers it', async ({
+  page,
+  screens,
+  startRun,
+}) => {
+  await startRun(buildDelivery());
+  await screens.pressButtons('Back', 'Scan a label');
+  await screens.typeCodes('PKG-1');
+  await expect(page.getByLabel('Camera viewfinder')).toBeVisible();
+
+  await screens.pressButtons(/Mercer Dental WO-1001/);
+
+  await expect(page.getByLabel('Camera viewfinder')).not.toBeAttached();
+});

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {getStopTitle} from '@/entities/stop/model/getStopTitle';
-import {listStops} from '@/entities/work/model/selectors';
 import {useWork} from '@/entities/work/model/WorkContext';
 import type {Stop} from '@/shared/api/types';
 import {joinDetails} from '@/shared/format';
@@ -17,9 +16,10 @@ export function StopHeader({stop, actions, children}: StopHeaderProps) {
   const {t} = useTranslation(['stopFlow', 'stop']);
   const navigation = useNavigation();
   // Removals leave gaps in `seq`, so the count of stops could read "Stop 9 of 8".
-  const lastSeq = useWork(
-    state => listStops(state, stop.work_order_id).at(-1)?.seq,
-  );
+  const lastSeq = useWork(state => {
+    const lastId = state.stopIdsByWorkOrder.get(stop.work_order_id)?.at(-1);
+    return state.stops.get(lastId ?? stop.id)?.seq;
+  });
 
   return (
     <Header
