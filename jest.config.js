@@ -29,17 +29,24 @@ module.exports = {
       ...sharedConfig,
       displayName: 'react-native',
       preset: '@react-native/jest-preset',
+      transform: {'\\.(jsx|mjs)$': 'babel-jest'},
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpComponentTests.js'],
       moduleNameMapper: {
         ...sharedConfig.moduleNameMapper,
         // Metro uses the package's `react-native` field, which Jest ignores.
         '^react-native-camera-kit$': 'react-native-camera-kit/src',
+        '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+        // The fake platform needs the Node builds.
+        '^axios$': require.resolve('axios'),
+        '^ws$': require.resolve('ws'),
       },
       testMatch: [
         '<rootDir>/src/**/*.test.tsx',
         '<rootDir>/src/shared/platform/native/**/*.test.ts',
       ],
       transformIgnorePatterns: [
-        '/node_modules/(?!(@?react-native|@react-navigation|@dr.pogodin|@op-engineering|@gorhom|@gluestack-ui|@shopify|uuid|p-limit|yocto-queue))',
+        '/node_modules/(?!(@?react-native|@react-navigation|@dr.pogodin|@op-engineering|@gorhom|@gluestack-ui|@shopify|immer|standard-navigation|uuid|p-limit|yocto-queue))',
       ],
     },
   ],

@@ -19,6 +19,7 @@ import {
   type ManifestItem,
 } from '../model/useManifest';
 import {ManifestHeader} from './ManifestHeader';
+import {RejectedUploadsBanner} from './RejectedUploadsBanner';
 import {WorkOrderCard} from './WorkOrderCard';
 
 const FILTERS = ['all', 'route', 'line_haul'] as const;
@@ -102,6 +103,7 @@ export function ManifestScreen() {
           message={t('offline')}
         />
       )}
+      <RejectedUploadsBanner />
       {workOrders.length > 0 && (
         <ChipGroup label={t('filterLabel')}>
           {FILTERS.map(option => (

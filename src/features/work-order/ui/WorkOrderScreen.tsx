@@ -1,5 +1,4 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {usePositionWatch} from '@/entities/location/model/LocationContext';
 import {useStartRun} from '@/entities/work-order/model/useStartRun';
 import {isStopClosed, listStops} from '@/entities/work/model/selectors';
@@ -8,7 +7,8 @@ import type {WorkOrder} from '@/shared/api/types';
 import {useTranslation} from '@/shared/i18n';
 import type {ScreenProps} from '@/shared/navigation/routes';
 import {useBackHandler} from '@/shared/navigation/useBackHandler';
-import {Button, IconButton, Screen, TextField, useToast} from '@/shared/ui';
+import {useRemovalNotice} from '@/shared/navigation/useRemovalNotice';
+import {Button, IconButton, Screen, TextField} from '@/shared/ui';
 import {EndRunSheet} from './EndRunSheet';
 import {RunStats} from './RunStats';
 import {StopList} from './StopList';
@@ -17,20 +17,10 @@ import {WorkOrderHeader} from './WorkOrderHeader';
 
 export function WorkOrderScreen({route, navigation}: ScreenProps<'WorkOrder'>) {
   const {t} = useTranslation('workOrder');
-  const showToast = useToast();
-  const isFocused = useIsFocused();
   const workOrder = useWork(state =>
     state.workOrders.get(route.params.workOrderId),
   );
-  // A screen above this one saves its work and leaves first.
-  const shouldLeave = !workOrder && isFocused;
-
-  useEffect(() => {
-    if (shouldLeave) {
-      showToast(t('removed'), 'warning');
-      navigation.popTo('Tabs');
-    }
-  }, [shouldLeave, navigation, showToast, t]);
+  useRemovalNotice(!workOrder, t('removed'), () => navigation.popTo('Tabs'));
 
   return workOrder ? (
     <WorkOrderContent key={workOrder.id} workOrder={workOrder} />
