@@ -10,6 +10,7 @@ mod backup;
 mod cleanup;
 mod cli;
 mod configuration;
+mod dispatch;
 mod files;
 mod health;
 mod http;
