@@ -1,9 +1,5 @@
-import {
-  isTargetOpen,
-  listDocuments,
-  listPackingLines,
-  listPieces,
-} from '@/entities/work/model/selectors';
+import {findCloseError} from '@/entities/stop/model/closeStop';
+import {isTargetOpen, listPackingLines} from '@/entities/work/model/selectors';
 import type {WorkState} from '@/entities/work/model/workState';
 import type {
   OutboxErrorCode,
@@ -17,24 +13,17 @@ function findStopViolation(
   state: WorkState,
   update: StopUpdate,
 ): OutboxErrorCode | null {
-  if (update.status === 'arrived') {
+  const stop = state.stops.get(update.id);
+  if (!stop || update.status === 'arrived') {
     return null;
   }
-  if (state.stops.get(update.id)?.status === 'held') {
-    return 'stop_held';
-  }
-  if (update.status === 'refused') {
-    return isValidReason(update.refusal_reason) ? null : 'reason_required';
-  }
-  if (update.status === 'partial') {
-    return null;
-  }
-  if (listPieces(state, update.id).some(piece => piece.scanned_at === null)) {
-    return 'pieces_missing';
-  }
-  return listDocuments(state, update.id).length > 0
-    ? null
-    : 'paperwork_missing';
+  return findCloseError(
+    state,
+    stop,
+    update.status === 'refused'
+      ? {status: 'refused', reason: update.refusal_reason}
+      : {status: update.status},
+  );
 }
 
 function findQuantityViolation(
