@@ -162,7 +162,7 @@ async fn load_pieces(
     let (ids, stop_ids) = (&references.piece_ids, &references.closing_stop_ids);
     let query = sqlx::query_as!(
         PieceState,
-        r#"SELECT id, stop_id, expected, scanned_at, seat_id, added_by_driver_id,
+        r#"SELECT id, stop_id, former_stop_ids, expected, scanned_at, seat_id, added_by_driver_id,
                   removed_at IS NOT NULL AS "is_removed!"
            FROM piece WHERE id = ANY ($1) OR stop_id = ANY ($2)"#,
         ids,
@@ -196,8 +196,8 @@ async fn load_packing_lines(
 ) -> sqlx::Result<Table<PackingLineState>> {
     let query = sqlx::query_as!(
         PackingLineState,
-        r#"SELECT id, packing_order_id, qty_expected, qty_received, qty_packed,
-                  removed_at IS NOT NULL AS "is_removed!"
+        r#"SELECT id, packing_order_id, former_packing_order_ids, qty_expected, qty_received,
+                  qty_packed, removed_at IS NOT NULL AS "is_removed!"
            FROM packing_line WHERE packing_order_id = ANY ($1) OR id = ANY ($2)"#,
         order_ids,
         &references.packing_line_ids,

@@ -132,10 +132,12 @@ pub struct StopState {
     pub closed_at: Option<DateTime<Utc>>,
 }
 
-#[derive(Clone, Copy, Serialize)]
+#[derive(Serialize)]
 pub struct PieceState {
     pub id: Uuid,
     pub stop_id: Uuid,
+    #[serde(skip)]
+    pub former_stop_ids: Vec<Uuid>,
     pub expected: bool,
     pub scanned_at: Option<DateTime<Utc>>,
     pub seat_id: Option<Uuid>,
@@ -151,10 +153,12 @@ pub struct PackingOrderState {
     pub completed_at: Option<DateTime<Utc>>,
 }
 
-#[derive(Clone, Copy, Serialize)]
+#[derive(Serialize)]
 pub struct PackingLineState {
     pub id: Uuid,
     pub packing_order_id: Uuid,
+    #[serde(skip)]
+    pub former_packing_order_ids: Vec<Uuid>,
     pub qty_expected: i32,
     pub qty_received: i32,
     pub qty_packed: i32,

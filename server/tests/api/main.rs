@@ -19,4 +19,5 @@ mod openapi;
 mod sessions;
 mod shutdown;
 mod support;
+mod sync;
 mod tls;

@@ -1,3 +1,5 @@
+use uuid::Uuid;
+
 use crate::outbox::outcome::{Conflict, OutboxErrorCode, Target};
 use crate::outbox::state::{Assignment, BatchState};
 use crate::work::AssignmentStatus;
@@ -68,6 +70,19 @@ impl RuleCheck {
     ) -> Result<(), OutboxErrorCode> {
         self.can_update &= is_met;
         self.require(is_met, code)
+    }
+
+    /// Requires that a piece or packing line belongs to the target.
+    pub fn require_parent(
+        &mut self,
+        parent_id: Uuid,
+        former_parent_ids: &[Uuid],
+    ) -> Result<(), OutboxErrorCode> {
+        let is_parent = parent_id == self.target.target_id;
+        if !is_parent && !former_parent_ids.contains(&self.target.target_id) {
+            return Err(OutboxErrorCode::NotAssigned);
+        }
+        self.require_for_update(is_parent, OutboxErrorCode::Reassigned)
     }
 
     /// Makes the item a conflict whether or not the plan changed. The first code is reported.

@@ -32,10 +32,7 @@ pub fn set_quantities(
         OutboxErrorCode::AlreadyClosed,
     )?;
     let line = state.packing_lines.get(update.id)?;
-    check.require_for_update(
-        line.packing_order_id == order_id,
-        OutboxErrorCode::NotAssigned,
-    )?;
+    check.require_parent(line.packing_order_id, &line.former_packing_order_ids)?;
     check.require(!line.is_removed, OutboxErrorCode::Removed)?;
     check.require(
         update.qty_received <= line.qty_expected,

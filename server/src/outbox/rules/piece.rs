@@ -16,10 +16,7 @@ pub fn record_piece_scan(
 ) -> Decision {
     let mut check = check_workable_stop(state, base_revision, scan.target_id)?;
     let piece = state.pieces.get(piece_id)?;
-    check.require_for_update(
-        piece.stop_id == scan.target_id,
-        OutboxErrorCode::NotAssigned,
-    )?;
+    check.require_parent(piece.stop_id, &piece.former_stop_ids)?;
     check.require(!piece.is_removed, OutboxErrorCode::Removed)?;
 
     let is_pickup = state.stops.get(scan.target_id)?.kind == StopKind::Pickup;
@@ -48,6 +45,7 @@ pub fn insert_extra(state: &mut BatchState, base_revision: i64, extra: &PieceIns
     let piece = PieceState {
         id: extra.id,
         stop_id: extra.stop_id,
+        former_stop_ids: Vec::new(),
         expected: false,
         scanned_at: Some(extra.scanned_at),
         seat_id: None,
