@@ -24,5 +24,6 @@ pub mod snapshot;
 pub mod startup;
 pub mod telemetry;
 pub mod tls;
+pub mod unread_body;
 pub mod validation;
 pub mod work;

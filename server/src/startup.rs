@@ -13,16 +13,13 @@ use crate::config::Config;
 use crate::error::{ApiError, ApiResult};
 use crate::files::FileStore;
 use crate::shutdown::{drain_requests, listen_for_shutdown, track_request};
+use crate::unread_body::discard_unread_body;
 use crate::{database, extract, jobs, live, routes, telemetry};
 
 /// For the responses that are still being written after the requests have drained.
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 10;
 /// Covers the TLS handshake and the request head, which are slow on a weak mobile signal.
 const CLIENT_TIMEOUT: Duration = Duration::from_secs(20);
-/// How long the unread body of a refused request is discarded before the connection is closed.
-/// A phone reads no response until it has written its whole upload, so closing earlier would turn
-/// a 401 into a network error, and the phone would not refresh its token.
-const LINGER_TIMEOUT: Duration = Duration::from_secs(300);
 /// Jobs have their own pool, so that a backlog of them delays no request.
 const JOB_POOL_SIZE: u32 = 2;
 const CORS_MAX_AGE_SECONDS: usize = 3600;
@@ -63,6 +60,7 @@ pub async fn serve(config: Config) -> Result<()> {
             .into_app()
             .default_service(web::to(reject_unknown_route))
             .wrap(from_fn(track_request))
+            .wrap(from_fn(discard_unread_body))
             .wrap(from_fn(telemetry::log_request))
             .wrap(Compress::default())
             .wrap(create_default_headers())
@@ -70,7 +68,6 @@ pub async fn serve(config: Config) -> Result<()> {
     })
     .tcp_nodelay(true)
     .client_request_timeout(CLIENT_TIMEOUT)
-    .client_disconnect_timeout(LINGER_TIMEOUT)
     .tls_handshake_timeout(CLIENT_TIMEOUT)
     .shutdown_signal(drained)
     .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS);

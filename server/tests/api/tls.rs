@@ -1,3 +1,4 @@
+use std::process::Command;
 use std::sync::Arc;
 
 use futures_util::{SinkExt, StreamExt};
@@ -21,8 +22,7 @@ fn generate_certificate() -> TempDir {
 }
 
 /// Returns an app whose client trusts its certificate, and that certificate.
-async fn spawn_tls_app() -> (TestApp, CertificateDer<'static>) {
-    let directory = generate_certificate();
+async fn spawn_tls_app(directory: &TempDir) -> (TestApp, CertificateDer<'static>) {
     let certificate_path = directory.path().join("certificate.pem");
     let key_path = directory.path().join("private-key.pem");
     let variables = [
@@ -39,7 +39,7 @@ async fn spawn_tls_app() -> (TestApp, CertificateDer<'static>) {
 
 #[tokio::test]
 async fn driver_signs_in_and_uploads_over_https() {
-    let (app, _) = spawn_tls_app().await;
+    let (app, _) = spawn_tls_app(&generate_certificate()).await;
     let organization = app.create_organization("ACME");
 
     let driver = app.create_driver(&organization, "ana").await;
@@ -51,7 +51,7 @@ async fn driver_signs_in_and_uploads_over_https() {
 
 #[tokio::test]
 async fn plain_http_is_not_served_on_the_tls_port() {
-    let (app, _) = spawn_tls_app().await;
+    let (app, _) = spawn_tls_app(&generate_certificate()).await;
 
     let result = app
         .client
@@ -65,7 +65,7 @@ async fn plain_http_is_not_served_on_the_tls_port() {
 
 #[tokio::test]
 async fn socket_authenticates_over_wss() {
-    let (app, certificate) = spawn_tls_app().await;
+    let (app, certificate) = spawn_tls_app(&generate_certificate()).await;
     let driver = app
         .create_driver(&app.create_organization("ACME"), "ana")
         .await;
@@ -107,4 +107,35 @@ async fn key_of_another_certificate_stops_startup() {
     );
 
     assert!(message.contains("TLS_PRIVATE_KEY_PATH"), "{message}");
+}
+
+#[tokio::test]
+async fn curl_receives_the_status_of_a_refused_http2_upload() {
+    let directory = generate_certificate();
+    let (app, _) = spawn_tls_app(&directory).await;
+    std::fs::write(directory.path().join("page"), JPEG_BYTES.repeat(500_000)).unwrap();
+
+    let output = Command::new("curl")
+        .args([
+            "--silent",
+            "--http2",
+            "--noproxy",
+            "*",
+            "--cacert",
+            "certificate.pem",
+            "--form",
+            "file=@page",
+        ])
+        .args([
+            "--output",
+            "response",
+            "--write-out",
+            "HTTP/%{http_version} %{http_code}",
+        ])
+        .arg(format!("{}/files", app.base_url))
+        .current_dir(&directory)
+        .output()
+        .unwrap();
+
+    assert_eq!(String::from_utf8(output.stdout).unwrap(), "HTTP/2 401");
 }
