@@ -1,7 +1,9 @@
 import {useMemo, useRef, useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
 import type {StopOutcome} from '@/entities/stop/model/closeStop';
 import {useWork, useWorkStore} from '@/entities/work/model/WorkContext';
 import type {Stop} from '@/shared/api/types';
+import {useTranslation} from '@/shared/i18n';
 import {useBackHandler} from '@/shared/navigation/useBackHandler';
 import {
   getAdjacentStep,
@@ -16,6 +18,7 @@ import {getStopProgress} from './stopProgress';
 export type StopFlow = ReturnType<typeof useStopFlow>;
 
 export function useStopFlow(stop: Stop) {
+  const {t} = useTranslation('stopFlow');
   const {store} = useWorkStore();
   const work = useWork(state => state);
   const progress = useMemo(() => getStopProgress(work, stop), [work, stop]);
@@ -49,6 +52,8 @@ export function useStopFlow(stop: Stop) {
       // `progress` predates the scan that has just been stored.
       const storedProgress = getStopProgress(store.getState().work, stop);
       openStep(getAdjacentStep('scan', 1, storedProgress));
+      // The result banner leaves with the step, before a screen reader reaches it.
+      AccessibilityInfo.announceForAccessibility(t('scan.allScanned'));
     }
   }
 

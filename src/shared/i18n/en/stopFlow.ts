@@ -46,6 +46,7 @@ export const stopFlow = {
     unknown: 'Unknown code: {{code}} is not on this stop',
     otherStop: '{{code}} belongs to stop {{seq}}, {{name}}',
     scanned: 'Scanned',
+    allScanned: 'All pieces scanned',
     notScanned: 'Not scanned',
     notPickedUp: 'Not picked up',
     noPieces: 'Dispatch listed no pieces. Scan a label to add it as an extra.',

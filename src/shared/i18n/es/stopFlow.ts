@@ -54,6 +54,7 @@ export const stopFlow: typeof english = {
     unknown: 'Código desconocido: {{code}} no es de esta parada',
     otherStop: '{{code}} es de la parada {{seq}}, {{name}}',
     scanned: 'Escaneada',
+    allScanned: 'Todas las piezas escaneadas',
     notScanned: 'Sin escanear',
     notPickedUp: 'No recogida',
     noPieces:
