@@ -11,7 +11,7 @@ pub const MAX_PING_BODY_BYTES: usize = MIB;
 pub const MAX_PINGS: usize = 1_000;
 pub const MAX_FILE_BYTES: usize = 25 * MIB;
 /// A refused request with a larger body is answered without waiting for the rest of it.
-pub const MAX_DISCARDED_BODY_BYTES: usize = 32 * MIB;
+pub const MAX_DISCARDED_BODY_BYTES: usize = 64 * MIB;
 pub const MAX_DOCUMENT_PAGES: usize = 30;
 pub const MAX_CODE_LENGTH: usize = 512;
 pub const MAX_NOTE_LENGTH: usize = 2_000;

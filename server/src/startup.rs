@@ -5,6 +5,7 @@ use actix_web::http::header;
 use actix_web::middleware::{Compress, DefaultHeaders, from_fn};
 use actix_web::{App, HttpResponse, HttpServer, web};
 use anyhow::{Context, Result};
+use futures_util::TryFutureExt;
 use tokio_util::task::TaskTracker;
 use utoipa_actix_web::AppExt;
 
@@ -20,6 +21,8 @@ use crate::{database, extract, jobs, live, routes, telemetry};
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 10;
 /// Covers the TLS handshake and the request head, which are slow on a weak mobile signal.
 const CLIENT_TIMEOUT: Duration = Duration::from_secs(20);
+/// Spares a phone a TLS handshake between scans, and exceeds load balancers' usual 60 seconds.
+const KEEP_ALIVE: Duration = Duration::from_secs(75);
 /// Jobs have their own pool, so that a backlog of them delays no request.
 const JOB_POOL_SIZE: u32 = 2;
 const CORS_MAX_AGE_SECONDS: usize = 3600;
@@ -66,6 +69,7 @@ pub async fn serve(config: Config) -> Result<()> {
             .wrap(create_default_headers())
             .wrap(create_cors(&config.cors_allowed_origins))
     })
+    .keep_alive(KEEP_ALIVE)
     .tcp_nodelay(true)
     .client_request_timeout(CLIENT_TIMEOUT)
     .tls_handshake_timeout(CLIENT_TIMEOUT)
@@ -81,9 +85,7 @@ pub async fn serve(config: Config) -> Result<()> {
         tracing::info!("listening on {scheme}://{address}");
     }
 
-    let (server_result, workers_result) = tokio::join!(server.run(), workers);
-    server_result?;
-    workers_result?;
+    tokio::try_join!(server.run().err_into(), workers)?;
     tracing::info!("stopped");
     Ok(())
 }

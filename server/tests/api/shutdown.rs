@@ -1,6 +1,9 @@
 use reqwest::StatusCode;
 
 use crate::support::{PDF_BYTES, PartialUpload, RequestExt, TestApp, wait_until};
+use crate::sync::socket::TestSocket;
+
+const SERVICE_RESTART_CLOSE_CODE: u16 = 1012;
 
 #[tokio::test]
 async fn shutdown_refuses_new_requests_and_finishes_the_one_in_progress() {
@@ -30,5 +33,20 @@ async fn shutdown_succeeds_during_a_database_outage() {
 
     app.send_sigterm();
 
+    assert!(app.server.wait_for_exit().await.success());
+}
+
+#[tokio::test]
+async fn shutdown_tells_sockets_to_reconnect() {
+    let (mut app, _, driver) = TestApp::spawn_with_driver().await;
+    let mut socket = TestSocket::connect(&app, &driver).await;
+
+    app.send_sigterm();
+
+    assert_eq!(
+        socket.receive_close_code().await,
+        SERVICE_RESTART_CLOSE_CODE
+    );
+    drop(socket);
     assert!(app.server.wait_for_exit().await.success());
 }
