@@ -1,4 +1,3 @@
-import fontkit from '@pdf-lib/fontkit';
 import * as pdf from 'pdf-lib';
 import {
   printColors,
@@ -6,6 +5,7 @@ import {
   type FontWeight,
   type TextElement,
 } from './drawing';
+import {fontEngine, splitTextRuns} from './fontEngine';
 import type {PrintFonts} from './fonts';
 import {fitRectangle, type Rectangle, type Size} from './geometry';
 import type {JpegHeader} from './jpeg';
@@ -50,13 +50,9 @@ const ORIENTATION_MATRICES: Matrix[] = [
   [0, 1, -1, 0, 1, 0],
 ];
 
-// fontkit reverses a whole string that starts in Hebrew or Arabic, digits included, so those runs are encoded separately.
-const RIGHT_TO_LEFT_RUN_PATTERN =
-  /([\u05D0-\u05F4\u0621-\u064A](?:[\u0591-\u065F\u066E-\u06EF ]*[\u0591-\u065F\u066E-\u06EF])?)/;
-
 // Both values bound the time between two yields to the event loop.
 const ELEMENTS_PER_TICK = 40;
-const OBJECTS_PER_TICK = 3;
+const OBJECTS_PER_TICK = 2;
 
 function parseColor(color: string): pdf.RGB {
   const getChannel = (offset: number) =>
@@ -66,7 +62,7 @@ function parseColor(color: string): pdf.RGB {
 
 function drawText({page, fonts}: Canvas, element: TextElement) {
   const {font, key} = fonts[element.weight];
-  const runs = element.text.split(RIGHT_TO_LEFT_RUN_PATTERN).filter(Boolean);
+  const runs = splitTextRuns(element.text);
   page.pushOperators(
     pdf.beginText(),
     pdf.setFillingColor(parseColor(element.color)),
@@ -163,16 +159,14 @@ export async function renderPdf(
 ): Promise<Uint8Array> {
   await yieldToEventLoop();
   const document = await pdf.PDFDocument.create({updateMetadata: false});
-  document.registerFontkit(fontkit);
+  document.registerFontkit(fontEngine);
   document.setTitle(content.title);
   document.setAuthor(content.author);
   document.setCreator('Runsheet');
-  // Without ligatures, glyphs have the widths that `layoutText` measured.
-  const embedFont = (weight: FontWeight) =>
-    document.embedFont(fonts[weight].bytes, {
-      subset: true,
-      features: {liga: false},
-    });
+  async function embedFont(weight: FontWeight) {
+    await yieldToEventLoop();
+    return document.embedFont(fonts[weight].bytes, {subset: true});
+  }
   const regularFont = await embedFont('regular');
   const boldFont = await embedFont('bold');
 

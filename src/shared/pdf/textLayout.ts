@@ -23,8 +23,6 @@ const ELLIPSIS = '…';
 const ALIGNMENT_FACTORS = {left: 0, center: 0.5, right: 1};
 const INVISIBLE_PATTERN = /[\p{Cf}\uFE00-\uFE0F]/gu;
 const SEPARATOR_PATTERN = /[\s\p{Cc}]+/gu;
-// The font covers N'Ko and Tifinagh, but fontkit's shaper for them throws a ReferenceError.
-const UNSHAPEABLE_PATTERN = /[\u07C0-\u07FF\u2D30-\u2D7F]/;
 
 function getPrintableCharacters(text: string, font: PrintFont): string[] {
   const normalizedText = text
@@ -33,8 +31,7 @@ function getPrintableCharacters(text: string, font: PrintFont): string[] {
     .replace(SEPARATOR_PATTERN, ' ')
     .trim();
   return Array.from(normalizedText, character =>
-    font.getCharacterWidth(character) === null ||
-    UNSHAPEABLE_PATTERN.test(character)
+    font.getCharacterWidth(character) === null
       ? REPLACEMENT_CHARACTER
       : character,
   );
