@@ -1,52 +1,40 @@
 import type {Page} from '@playwright/test';
-import type {TestDriver} from '../dev/real-server/createTestOrganization';
-import {
-  buildDelivery,
-  buildWorkOrder,
-  expect,
-  type Phone,
-  test,
-} from './support';
+import type {PlannedStop} from '../dev/seed/plan';
+import {buildDelivery, buildWorkOrder, expect, type Phone} from './support';
+import type {Screens} from './support/Screens';
+import {test} from './support/stopFixtures';
 
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true});
+let stop: PlannedStop;
 
-/** Signs in to one work order with one stop, and goes offline once it is stored. */
-async function startOffline(page: Page, phone: Phone, driver: TestDriver) {
-  const stop = buildDelivery();
-  const workOrder = buildWorkOrder({stops: [stop]});
-  await driver.assignPlan({workOrders: [workOrder]});
+const RUN_STATUS_QUERY =
+  'SELECT work_order.status FROM work_order JOIN stop ON work_order_id = work_order.id WHERE stop.id = $1';
+
+test.beforeEach(async ({phone, driver, screens}) => {
+  stop = buildDelivery();
+  await driver.assignPlan({workOrders: [buildWorkOrder({stops: [stop]})]});
   await phone.signIn(driver);
-  await expect(page.getByText('WO-1001')).toBeVisible();
+  await screens.pressButtons(/WO-1001/);
   await phone.updateSettings({isOnline: false});
-  return {stop, workOrder};
+  await screens.pressButtons('Start run');
+  await screens.getButton('End run').waitFor();
+});
+
+async function completeStop(screens: Screens) {
+  await screens.arriveAt(stop);
+  await screens.typeCodes('PKG-1');
+  await screens.pressButtons('Continue without seats');
+  await screens.scanDocument();
+  await screens.pressButtons('Continue', 'Continue', 'Confirm');
+  await expect(screens.getText('Every stop is closed.')).toBeVisible();
 }
 
-async function startRun(page: Page) {
-  await page.getByText('WO-1001').click();
-  await getButton(page, 'Start run').click();
-  await expect(getButton(page, 'End run')).toBeVisible();
-}
-
-async function completeStop(page: Page, phone: Phone) {
-  await getButton(page, 'Arrive').click();
-  await phone.scanLabel('PKG-1');
-  await page.getByText('Scan document').waitFor();
-  await getButton(page, /Scan document/).click();
-  await getButton(page, 'Continue').click();
-  await page.getByText('How did it go?').waitFor();
-  await getButton(page, 'Continue').click();
-  await getButton(page, 'Confirm').click();
-  await expect(page.getByText('Every stop is closed.')).toBeVisible();
-}
-
-async function openSettings(page: Page, phone: Phone) {
-  await getButton(page, 'Back').click();
+async function openSettings(screens: Screens, phone: Phone) {
+  await screens.pressButtons('Back');
   await phone.getTab('Settings').click();
 }
 
 async function signOut(page: Page) {
-  await getButton(page, 'Sign out').click();
+  await page.getByRole('button', {name: 'Sign out'}).click();
   await page
     .getByRole('dialog')
     .getByRole('button', {name: 'Sign out'})
@@ -56,13 +44,11 @@ async function signOut(page: Page) {
 test('a stop completed in airplane mode is pending, then reaches the server on reconnect', async ({
   page,
   phone,
-  driver,
+  screens,
   sql,
 }) => {
-  const {stop} = await startOffline(page, phone, driver);
-  await startRun(page);
-  await completeStop(page, phone);
-  await openSettings(page, phone);
+  await completeStop(screens);
+  await openSettings(screens, phone);
   await expect(page.getByText(/^[1-9]\d* pending uploads$/)).toBeVisible();
 
   await phone.updateSettings({isOnline: true});
@@ -76,12 +62,10 @@ test('a stop completed in airplane mode is pending, then reaches the server on r
 test("the pending list names items in the driver's words", async ({
   page,
   phone,
-  driver,
+  screens,
 }) => {
-  await startOffline(page, phone, driver);
-  await startRun(page);
-  await completeStop(page, phone);
-  await openSettings(page, phone);
+  await completeStop(screens);
+  await openSettings(screens, phone);
   await page.getByText(/pending uploads/).click();
 
   for (const title of [
@@ -95,15 +79,12 @@ test("the pending list names items in the driver's words", async ({
 });
 
 test('work done offline on a stop that dispatch removed is stored as a conflict', async ({
-  page,
   phone,
-  driver,
+  screens,
   sql,
 }) => {
-  const {stop} = await startOffline(page, phone, driver);
   await sql('UPDATE stop SET removed_at = now() WHERE id = $1', [stop.id]);
-  await startRun(page);
-  await completeStop(page, phone);
+  await completeStop(screens);
 
   await phone.updateSettings({isOnline: true});
 
@@ -121,10 +102,9 @@ test('work done offline on a stop that dispatch removed is stored as a conflict'
 test('a rejected item shows its reason, and Retry sends it again', async ({
   page,
   phone,
-  driver,
+  screens,
   sql,
 }) => {
-  const {workOrder} = await startOffline(page, phone, driver);
   await page.route(
     '**/outbox',
     route =>
@@ -135,39 +115,34 @@ test('a rejected item shows its reason, and Retry sends it again', async ({
     {times: 1},
   );
   await phone.updateSettings({isOnline: true});
-  await startRun(page);
-  await openSettings(page, phone);
+  await openSettings(screens, phone);
   await page.getByText('1 not accepted').click();
   await expect(page.getByText('It is too large to send.')).toBeVisible();
 
-  await getButton(page, 'Retry').click();
+  await screens.pressButtons('Retry');
 
   await expect(page.getByText('Everything is uploaded')).toBeVisible();
-  expect(
-    await sql('SELECT status FROM work_order WHERE id = $1', [workOrder.id]),
-  ).toEqual([{status: 'in_progress'}]);
+  expect(await sql(RUN_STATUS_QUERY, [stop.id])).toEqual([
+    {status: 'in_progress'},
+  ]);
 });
 
-test('sign-out warns about pending uploads', async ({page, phone, driver}) => {
-  await startOffline(page, phone, driver);
-  await startRun(page);
-  await openSettings(page, phone);
-  await getButton(page, 'Sign out').click();
+test('sign-out warns about pending uploads', async ({page, phone, screens}) => {
+  await openSettings(screens, phone);
+  await screens.pressButtons('Sign out');
   await expect(page.getByText('1 upload is pending.')).toBeVisible();
 });
 
 test("a driver's unsent work waits in the archive while another driver uses the phone", async ({
   page,
   phone,
+  screens,
   driver,
   organization,
   sql,
 }) => {
-  const {workOrder} = await startOffline(page, phone, driver);
-  const readStatus = () =>
-    sql('SELECT status FROM work_order WHERE id = $1', [workOrder.id]);
-  await startRun(page);
-  await openSettings(page, phone);
+  const readStatus = () => sql(RUN_STATUS_QUERY, [stop.id]);
+  await openSettings(screens, phone);
   await signOut(page);
   await phone.updateSettings({isOnline: true});
 
