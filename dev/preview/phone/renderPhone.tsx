@@ -1,6 +1,5 @@
 import './phone.css';
 import {createRoot} from 'react-dom/client';
-import {TextInput} from 'react-native';
 import {App} from '@/app/App';
 import {connectControls} from './connectControls';
 import {createPreviewPlatform} from './createPreviewPlatform';
@@ -9,10 +8,6 @@ import {followOpenWork} from './followOpenWork';
 import {getSettings} from './previewStore';
 
 export async function renderPhone(container: HTMLElement) {
-  // `BottomSheetTextInput` calls this on blur, and react-native-web lacks it.
-  Object.assign(TextInput.State, {
-    currentlyFocusedInput: () => document.activeElement,
-  });
   emulateFontScale(getSettings().fontScale);
   // A phone has its fonts before the first layout, and lists measure their rows once.
   const [platform] = await Promise.all([

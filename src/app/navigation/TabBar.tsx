@@ -68,7 +68,7 @@ const useStyles = createStyles(colors => ({
     flexShrink: 1,
     alignItems: 'center',
     gap: 2,
-    minWidth: '22%',
+    minWidth: '24%',
     minHeight: touchTarget.primary,
     paddingVertical: spacing.sm,
   },

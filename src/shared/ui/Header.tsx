@@ -66,7 +66,7 @@ export function Header({
             <HeaderText
               variant={onBack ? 'detail' : 'body'}
 
-              numberOfLines={2}>
+              numberOfLines={3}>
               {subtitle}
             </HeaderText>
           ) : null}

@@ -6,7 +6,7 @@ import {
 import {useCallback, type PropsWithChildren} from 'react';
 import {Platform, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {radii, spacing, type Tone} from '@/shared/theme';
+import {radii, spacing, useTheme, type Tone} from '@/shared/theme';
 import {Banner} from './Banner';
 
 const TOAST_DURATION_MS = 4000;
@@ -29,9 +29,19 @@ function ToastFrame({children}: PropsWithChildren) {
     <View
       style={[
         styles.frame,
-        {width: width - 2 * spacing.lg, marginTop: topInset + spacing.md},
+        {width: width - 2 * spacing.lg, marginTop: topInset + spacing.xs},
       ]}>
       {children}
+    </View>
+  );
+}
+
+function ToastMessage({tone, message}: {tone: Tone; message: string}) {
+  const {colors} = useTheme();
+
+  return (
+    <View style={[styles.message, {backgroundColor: colors[`${tone}Tint`]}]}>
+      <Banner tone={tone} message={message} />
     </View>
   );
 }
@@ -53,7 +63,7 @@ export function useToast(): (message: string, tone: Tone) => void {
       show({
         placement: 'top',
         duration: TOAST_DURATION_MS,
-        render: () => <Banner tone={tone} message={message} />,
+        render: () => <ToastMessage tone={tone} message={message} />,
       });
     },
     [show, closeAll],
@@ -61,6 +71,12 @@ export function useToast(): (message: string, tone: Tone) => void {
 }
 
 const styles = StyleSheet.create({
+  // Tall enough to cover the header's title and subtitle instead of cutting through them.
+  message: {
+    justifyContent: 'center',
+    minHeight: 60,
+    borderRadius: radii.control,
+  },
   frame: {
     borderRadius: radii.control,
     boxShadow: '0 4px 16px #00000040',

@@ -1,20 +1,13 @@
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
-import {useShallow} from 'zustand/react/shallow';
 import {useLocation} from '@/entities/location/model/LocationContext';
-import {getStopTitle} from '@/entities/stop/model/getStopTitle';
-import {listStops} from '@/entities/work/model/selectors';
-import {useWork} from '@/entities/work/model/WorkContext';
-import type {Stop} from '@/shared/api/types';
-import {joinDetails} from '@/shared/format';
 import {useTranslation} from '@/shared/i18n';
-import type {Coordinates, MapMarker} from '@/shared/platform';
 import {usePlatform} from '@/shared/platform/PlatformContext';
 import {createStyles, spacing, useTheme} from '@/shared/theme';
 import {Banner, CardRow, EmptyState} from '@/shared/ui';
 import {useNextStopId} from '../model/useNextStopId';
-import {StopMarker} from './StopMarker';
 import {StopRow} from './StopRow';
+import {useStopMarkers} from './useStopMarkers';
 
 type LoadStatus = 'loading' | 'loaded' | 'incomplete' | 'failed';
 
@@ -23,41 +16,18 @@ interface StopMapProps {
   onShowList(): void;
 }
 
-function hasCoordinates(stop: Stop): stop is Stop & Coordinates {
-  return stop.lat !== null && stop.lng !== null;
-}
-
 export function StopMap({workOrderId, onShowList}: StopMapProps) {
-  const {t} = useTranslation(['workOrder', 'stop', 'common']);
+  const {t} = useTranslation(['workOrder', 'common']);
   const styles = useStyles();
   const {isDark} = useTheme();
   const {maps} = usePlatform();
   const driverPosition = useLocation(location => location.lastFix);
-  const stops = useWork(useShallow(state => listStops(state, workOrderId)));
   const nextStopId = useNextStopId(workOrderId);
-  const [pressedStopId, setPressedStopId] = useState<string>();
-  const [loadStatus, setLoadStatus] = useState<LoadStatus>('loading');
-  const selectedStopId =
-    stops.find(stop => stop.id === pressedStopId)?.id ?? nextStopId;
-
-  const markers = useMemo(
-    () =>
-      stops.filter(hasCoordinates).map((stop): MapMarker => ({
-        id: stop.id,
-        lat: stop.lat,
-        lng: stop.lng,
-        accessibilityLabel: joinDetails(
-          t('stop:number', {seq: stop.seq}),
-          getStopTitle(stop),
-          t(`stop:kind.${stop.kind}`),
-          t(`stop:status.${stop.status}`),
-        ),
-        content: (
-          <StopMarker stop={stop} isSelected={stop.id === selectedStopId} />
-        ),
-      })),
-    [stops, selectedStopId, t],
+  const {markers, selectedStopId, unplottedCount, pressMarker} = useStopMarkers(
+    workOrderId,
+    nextStopId,
   );
+  const [loadStatus, setLoadStatus] = useState<LoadStatus>('loading');
 
   function renderUnavailable(
     reason: 'notConfigured' | 'noCoordinates' | 'failed',
@@ -97,7 +67,7 @@ export function StopMap({workOrderId, onShowList}: StopMapProps) {
           markers={markers}
           driverPosition={driverPosition}
           isDark={isDark}
-          onMarkerPress={setPressedStopId}
+          onMarkerPress={pressMarker}
           onLoad={() => setLoadStatus('loaded')}
           onError={() =>
             setLoadStatus(status =>
@@ -118,11 +88,11 @@ export function StopMap({workOrderId, onShowList}: StopMapProps) {
           {loadStatus === 'incomplete' && (
             <Banner tone="warning" message={t('map.incomplete')} />
           )}
-          {markers.length < stops.length && (
+          {unplottedCount > 0 && (
             <Banner
               tone="neutral"
               message={t('map.unplotted', {
-                count: stops.length - markers.length,
+                count: unplottedCount,
               })}
             />
           )}
@@ -130,14 +100,14 @@ export function StopMap({workOrderId, onShowList}: StopMapProps) {
       </View>
       {/* The card is below the map, where it covers neither a marker nor the required attribution. */}
       {selectedStopId && (
-        <View style={styles.card}>
+        <ScrollView style={styles.cardArea} contentContainerStyle={styles.card}>
           <CardRow isFirst isLast>
             <StopRow
               stopId={selectedStopId}
               isNext={selectedStopId === nextStopId}
             />
           </CardRow>
-        </View>
+        </ScrollView>
       )}
     </>
   );
@@ -154,5 +124,6 @@ const useStyles = createStyles(colors => ({
     gap: spacing.sm,
     pointerEvents: 'none',
   },
+  cardArea: {flexGrow: 0, maxHeight: '45%'},
   card: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
 }));

@@ -7,14 +7,15 @@ import type {Stop} from '@/shared/api/types';
 import {radii, spacing, useTheme} from '@/shared/theme';
 import {Icon, Text} from '@/shared/ui';
 
-/** A pickup is square and a delivery round. A pending stop has its kind's icon, any other its status's. */
-export function StopMarker({
-  stop,
-  isSelected,
-}: {
+interface StopMarkerProps {
   stop: Stop;
+  /** How many more stops are at this position. */
+  otherCount: number;
   isSelected: boolean;
-}) {
+}
+
+/** A pickup is square and a delivery round. A pending stop has its kind's icon, any other its status's. */
+export function StopMarker({stop, otherCount, isSelected}: StopMarkerProps) {
   const {colors} = useTheme();
   const {icon, tone} =
     stop.status === 'pending'
@@ -37,7 +38,7 @@ export function StopMarker({
         variant="detailStrong"
         color={foreground}
         maxFontSizeMultiplier={1.3}>
-        {stop.seq}
+        {otherCount > 0 ? `${stop.seq} +${otherCount}` : stop.seq}
       </Text>
     </View>
   );

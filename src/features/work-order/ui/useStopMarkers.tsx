@@ -1,0 +1,65 @@
+import {useMemo, useState} from 'react';
+import {useShallow} from 'zustand/react/shallow';
+import {getStopTitle} from '@/entities/stop/model/getStopTitle';
+import {listStops} from '@/entities/work/model/selectors';
+import {useWork} from '@/entities/work/model/WorkContext';
+import {joinDetails} from '@/shared/format';
+import {useTranslation} from '@/shared/i18n';
+import type {MapMarker} from '@/shared/platform';
+import {
+  getDisplayedStop,
+  getPressedStop,
+  groupStopsByPosition,
+} from '../model/stopGroups';
+import {StopMarker} from './StopMarker';
+
+/** The map's markers and its selection, which starts at `initialStopId`. */
+export function useStopMarkers(
+  workOrderId: string,
+  initialStopId: string | undefined,
+) {
+  const {t} = useTranslation(['stop', 'workOrder']);
+  const stops = useWork(useShallow(state => listStops(state, workOrderId)));
+  const groups = useMemo(() => groupStopsByPosition(stops), [stops]);
+  const [pressedStopId, setPressedStopId] = useState<string>();
+  const selectedStopId =
+    stops.find(stop => stop.id === pressedStopId)?.id ?? initialStopId;
+
+  const markers = useMemo(
+    () =>
+      groups.map((group): MapMarker => {
+        const stop = getDisplayedStop(group, selectedStopId);
+        const otherCount = group.stops.length - 1;
+        return {
+          id: group.id,
+          lat: group.lat,
+          lng: group.lng,
+          accessibilityLabel: joinDetails(
+            t('number', {seq: stop.seq}),
+            getStopTitle(stop),
+            t(`kind.${stop.kind}`),
+            t(`status.${stop.status}`),
+            otherCount > 0 &&
+              t('workOrder:map.otherStops', {count: otherCount}),
+          ),
+          content: (
+            <StopMarker
+              stop={stop}
+              otherCount={otherCount}
+              isSelected={stop.id === selectedStopId}
+            />
+          ),
+        };
+      }),
+    [groups, selectedStopId, t],
+  );
+
+  function pressMarker(markerId: string) {
+    const group = groups.find(({id}) => id === markerId);
+    setPressedStopId(group && getPressedStop(group, selectedStopId).id);
+  }
+
+  const unplottedCount =
+    stops.length - groups.flatMap(group => group.stops).length;
+  return {markers, selectedStopId, unplottedCount, pressMarker};
+}
