@@ -4,7 +4,7 @@ import {ApiError, UnreachableError} from './errors';
 import type {ErrorBody} from './types';
 
 /** Counts from the last transferred byte, so a slow upload that progresses never times out. */
-export const INACTIVITY_TIMEOUT_MS = 30_000;
+const INACTIVITY_TIMEOUT_MS = 30_000;
 
 export interface ApiRequest<Body> extends AxiosRequestConfig {
   url: string;
@@ -16,10 +16,23 @@ export type SendRequest = <Body>(
   request: ApiRequest<Body>,
 ) => Promise<AxiosResponse<Body>>;
 
-function isErrorBody(body: Partial<ErrorBody> | undefined): body is ErrorBody {
-  return (
-    typeof body?.error_code === 'string' && typeof body.message === 'string'
-  );
+// Hermes has it, but React Native's types do not declare it.
+declare const TextDecoder: new () => {decode(bytes: ArrayBuffer): string};
+
+/** Returns null for a body that is not the server's. A download's error arrives as bytes. */
+function parseErrorBody({config, data}: AxiosResponse): ErrorBody | null {
+  try {
+    const body =
+      config.responseType === 'arraybuffer'
+        ? JSON.parse(new TextDecoder().decode(data))
+        : data;
+    return typeof body.error_code === 'string' &&
+      typeof body.message === 'string'
+      ? body
+      : null;
+  } catch {
+    return null;
+  }
 }
 
 /** The returned function rejects with an `ApiError` or an `UnreachableError`. */
@@ -67,8 +80,9 @@ export function createHttpClient({
     if (response.status < 400 && isRecognized(response)) {
       return response;
     }
-    if (response.status >= 400 && isErrorBody(response.data)) {
-      throw new ApiError(response.status, response.data);
+    const errorBody = response.status >= 400 && parseErrorBody(response);
+    if (errorBody) {
+      throw new ApiError(response.status, errorBody);
     }
     throw new UnreachableError(
       `Request to ${config.url} got an unrecognized response with status ${response.status}`,

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import axios from 'axios';
 import {isPending} from '@/entities/outbox/model/outboxEntry';
 import {scanPiece} from '@/entities/piece/model/pieceActions';
@@ -212,4 +213,27 @@ test('an invalid item stays listed with its reason and blocks no later stop', as
   expect(
     await queryRows('SELECT status FROM stop WHERE id = $1', stopIds[1]),
   ).toEqual([{status: 'completed'}]);
+});
+
+test('an uploaded page that the phone has lost is downloaded again', async () => {
+  const {platform, stopIds} = await startOfflineDay();
+  const pagePath = await completeSignedStop(stopIds[0]);
+  platform.network.setOnline(true);
+  await waitUntilDrained();
+  await platform.files.deletePath(pagePath);
+
+  const [document] = phone.getState().work.documents.values();
+  const file = await phone
+    .getCore()
+    .fileRepository.loadFile(document.page_paths[0]);
+
+  expect(await platform.files.readBytes(file.path)).toEqual(PAGE_BYTES);
+});
+
+test('a download that the server refuses is not mistaken for being offline', async () => {
+  const {platform} = await startOfflineDay();
+  platform.network.setOnline(true);
+  await expect(
+    phone.getCore().fileRepository.loadFile(randomUUID()),
+  ).rejects.toMatchObject({status: 404});
 });
