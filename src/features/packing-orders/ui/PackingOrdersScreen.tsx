@@ -1,7 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useSync, useSyncEngine} from '@/entities/sync/model/SyncContext';
+import {useSync} from '@/entities/sync/model/SyncContext';
+import {useSnapshotRefresh} from '@/entities/sync/model/useSnapshotRefresh';
 import {useWork} from '@/entities/work/model/WorkContext';
 import {useTranslation} from '@/shared/i18n';
 import {useToday} from '@/shared/lib/useToday';
@@ -20,7 +20,6 @@ import {PackingOrderCard} from './PackingOrderCard';
 
 export function PackingOrdersScreen() {
   const {t} = useTranslation(['packing', 'manifest']);
-  const syncEngine = useSyncEngine();
   const isOffline = useSync(sync => sync.isOffline);
   const hasSnapshot = useWork(state => state.hasSnapshot);
   const orders = useWork(state => state.packingOrders);
@@ -28,13 +27,7 @@ export function PackingOrdersScreen() {
   const openCount = items.filter(
     ({order}) => order.status !== 'completed',
   ).length;
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshOrders() {
-    setIsRefreshing(true);
-    await syncEngine.refreshSnapshot();
-    setIsRefreshing(false);
-  }
+  const {isRefreshing, refreshSnapshot} = useSnapshotRefresh();
 
   function renderItem({item}: {item: PackingItem}) {
     return (
@@ -62,7 +55,7 @@ export function PackingOrdersScreen() {
           icon: 'refresh',
           label: t('manifest:refresh'),
           isBusy: isRefreshing,
-          onPress: refreshOrders,
+          onPress: refreshSnapshot,
         }}
       />
     );
@@ -96,7 +89,7 @@ export function PackingOrdersScreen() {
         }
         ListEmptyComponent={renderEmptyState()}
         refreshing={isRefreshing}
-        onRefresh={refreshOrders}
+        onRefresh={refreshSnapshot}
         maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={listContentStyle}
       />
