@@ -3,7 +3,7 @@
 use std::collections::{HashMap, HashSet};
 use std::sync::{Arc, Mutex, MutexGuard, PoisonError};
 
-use tokio::sync::{Notify, watch};
+use tokio::sync::{Notify, Semaphore, watch};
 use uuid::Uuid;
 
 use super::messages::ChangedRows;
@@ -18,8 +18,9 @@ pub struct DriverUpdate {
     pub session_ids: Vec<Uuid>,
 }
 
-#[derive(Default)]
 pub struct Hub {
+    /// When a fleet reconnects at once, its sockets queue here and leave connections to HTTP requests.
+    pub authentication_permits: Semaphore,
     state: Mutex<HubState>,
     stale_signal: Notify,
 }
@@ -32,6 +33,14 @@ struct HubState {
 }
 
 impl Hub {
+    pub fn new(max_concurrent_authentications: usize) -> Self {
+        Self {
+            authentication_permits: Semaphore::new(max_concurrent_authentications),
+            state: Mutex::default(),
+            stale_signal: Notify::new(),
+        }
+    }
+
     pub fn subscribe(&self, driver_id: Uuid) -> watch::Receiver<DriverUpdate> {
         self.lock()
             .senders

@@ -10,12 +10,13 @@ use std::time::Duration;
 
 use actix_web::{HttpRequest, HttpResponse, get, rt, web};
 use sqlx::PgPool;
+use tokio::time::Instant;
 use tokio_util::sync::CancellationToken;
 
 pub use self::hub::Hub;
 pub use self::listener::notify_drivers;
 pub use self::messages::{ClientMessage, ServerMessage};
-use self::socket::Socket;
+use self::socket::{AUTHENTICATION_TIMEOUT, Socket};
 use crate::auth::TokenCodec;
 use crate::error::{ApiError, ApiResult};
 
@@ -24,7 +25,8 @@ const MAX_CLIENT_MESSAGE_BYTES: usize = 4096;
 
 /// Starts the tasks that keep the returned hub current, for as long as the runtime lives.
 pub fn start_hub(pool: PgPool) -> web::Data<Hub> {
-    let hub = web::Data::new(Hub::default());
+    let pool_size = pool.options().get_max_connections() as usize;
+    let hub = web::Data::new(Hub::new(pool_size.div_ceil(2)));
     let task_hub = hub.clone();
     tokio::spawn(async move {
         tokio::join!(
@@ -64,7 +66,7 @@ pub async fn open_socket(
             .max_frame_size(MAX_CLIENT_MESSAGE_BYTES)
             .aggregate_continuations()
             .max_continuation_size(MAX_CLIENT_MESSAGE_BYTES),
-        receive_deadline: Socket::get_authentication_deadline(),
+        receive_deadline: Instant::now() + AUTHENTICATION_TIMEOUT,
     };
     rt::spawn(async move { socket.run(&shutdown).await });
     Ok(response)

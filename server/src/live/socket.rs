@@ -14,10 +14,10 @@ use tokio_util::sync::CancellationToken;
 use super::hub::{DriverUpdate, Hub};
 use super::messages::{ClientMessage, ServerMessage};
 use crate::auth::{AuthenticatedDriver, TokenCodec, authenticate_access_token, check_session};
-use crate::error::ApiError;
+use crate::error::{ApiError, ApiResult};
 use crate::snapshot::get_revision;
 
-const AUTHENTICATION_TIMEOUT: Duration = Duration::from_secs(15);
+pub const AUTHENTICATION_TIMEOUT: Duration = Duration::from_secs(15);
 /// Three of the client's 25-second heartbeat intervals.
 const HEARTBEAT_TIMEOUT: Duration = Duration::from_secs(75);
 /// A send waits only when the client has stopped reading and the buffers are full.
@@ -47,10 +47,6 @@ struct Subscription {
 }
 
 impl Socket {
-    pub fn get_authentication_deadline() -> Instant {
-        Instant::now() + AUTHENTICATION_TIMEOUT
-    }
-
     pub async fn run(mut self, shutdown: &CancellationToken) {
         let code = match shutdown.run_until_cancelled(self.serve()).await {
             Some(Err(code)) => code,
@@ -66,14 +62,14 @@ impl Socket {
         let ClientMessage::Authenticate { access_token } = self.receive().await? else {
             return Err(INVALID_TOKEN);
         };
-        let mut subscription = self.subscribe(&access_token).await?;
+        let mut subscription = self.authenticate(&access_token).await?;
         loop {
             let token_lifetime = subscription.driver.token_expires_at - Utc::now();
             tokio::select! {
                 message = self.receive() => match message? {
                     ClientMessage::Ping => self.send(&ServerMessage::Pong).await?,
                     ClientMessage::Authenticate { access_token } => {
-                        subscription = self.subscribe(&access_token).await?;
+                        subscription = self.authenticate(&access_token).await?;
                     }
                 },
                 Ok(()) = subscription.updates.changed() => self.relay_update(&mut subscription).await?,
@@ -82,19 +78,24 @@ impl Socket {
         }
     }
 
-    async fn subscribe(&mut self, access_token: &str) -> SocketResult<Subscription> {
-        let driver = authenticate_access_token(&self.pool, &self.token_codec, access_token)
+    async fn authenticate(&mut self, access_token: &str) -> SocketResult<Subscription> {
+        let subscription = timeout(AUTHENTICATION_TIMEOUT, self.subscribe(access_token))
             .await
+            .map_err(|_| CloseCode::Again)?
             .map_err(get_close_code)?;
-        // Subscribing before the reads leaves no gap in which a change or revocation is missed.
-        let updates = self.hub.subscribe(driver.driver_id);
-        check_session(&self.pool, &driver)
-            .await
-            .map_err(get_close_code)?;
-        let revision = get_revision(self.pool.get_ref(), driver.driver_id)
-            .await
-            .map_err(|error| get_close_code(error.into()))?;
+        let revision = subscription.revision;
         self.send(&ServerMessage::Ready { revision }).await?;
+        Ok(subscription)
+    }
+
+    async fn subscribe(&self, access_token: &str) -> ApiResult<Subscription> {
+        let _permit = self.hub.authentication_permits.acquire().await;
+        let driver = authenticate_access_token(&self.pool, &self.token_codec, access_token).await?;
+        // Subscribing before the revision is read leaves no gap in which a change is missed.
+        let updates = self.hub.subscribe(driver.driver_id);
+        // The next update reveals a revocation between the authentication and the subscription.
+        self.hub.mark_stale(driver.driver_id);
+        let revision = get_revision(self.pool.get_ref(), driver.driver_id).await?;
         Ok(Subscription {
             driver,
             updates,
