@@ -20,16 +20,15 @@ export function DocumentPageItem({
   const {t} = useTranslation('paperwork');
   const styles = useStyles();
   const number = pageIndex + 1;
+  const label = t('placement.pageNumber', {
+    number,
+    total: document.page_paths.length,
+  });
 
   return (
     <View>
       <SplitRow style={styles.heading}>
-        <SectionLabel>
-          {t('placement.pageNumber', {
-            number,
-            total: document.page_paths.length,
-          })}
-        </SectionLabel>
+        <SectionLabel>{label}</SectionLabel>
         {isDraft(document) && (
           <IconButton
             icon="trash-can-outline"
@@ -39,7 +38,12 @@ export function DocumentPageItem({
           />
         )}
       </SplitRow>
-      <View style={styles.page}>
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        tabIndex={0}
+        style={styles.page}>
         <DocumentPage
           document={document}
           pageIndex={pageIndex}

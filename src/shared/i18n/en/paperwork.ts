@@ -36,7 +36,7 @@ export const paperwork = {
       'Camera off – enable it in Settings, or add a signature instead.',
     photoFailed: "The camera didn't take the photo. Try again.",
     corruptImage:
-      "A page couldn't be read. Capture it again. Everything else is saved.",
+      "A page couldn't be read. Capture it again, and check that the phone has free space. Everything else is saved.",
     storageFailed:
       "Couldn't save a page. Free up space on the phone and capture it again. Earlier pages are saved.",
     conversionFailed:

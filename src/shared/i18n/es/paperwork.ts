@@ -38,7 +38,7 @@ export const paperwork: typeof english = {
       'Cámara desactivada – actívala en Ajustes o agrega una firma.',
     photoFailed: 'La cámara no tomó la foto. Inténtalo de nuevo.',
     corruptImage:
-      'No se pudo leer una página. Captúrala de nuevo. Todo lo demás está guardado.',
+      'No se pudo leer una página. Captúrala de nuevo y revisa que haya espacio libre. Todo lo demás está guardado.',
     storageFailed:
       'No se pudo guardar una página. Libera espacio en el teléfono y captúrala de nuevo. Las anteriores están guardadas.',
     conversionFailed:
