@@ -62,6 +62,6 @@ export function DocumentPageItem({
 }
 
 const useStyles = createStyles(colors => ({
-  heading: {minHeight: touchTarget.minimum},
+  heading: {alignContent: 'center', minHeight: touchTarget.minimum},
   page: {marginBottom: spacing.xs, borderWidth: 1, borderColor: colors.border},
 }));

@@ -1,7 +1,7 @@
 import type {paperwork as english} from '../en/paperwork';
 
 export const paperwork: typeof english = {
-  title: 'Papeles',
+  title: 'Documentos',
   kind: {
     pod: 'Comprobante de entrega',
     bol: 'Carta de porte',
