@@ -1,8 +1,11 @@
 import {useEffect, useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTranslation} from '@/shared/i18n';
 import {spacing} from '@/shared/theme';
 import {Button, TextField, type TextFieldHandle} from '@/shared/ui';
+
+// Submit moves below the field rather than clip its placeholder.
+const MIN_FIELD_WIDTH = 190;
 
 interface CodeFieldProps {
   shouldFocus: boolean;
@@ -12,6 +15,7 @@ interface CodeFieldProps {
 /** Clears and keeps focus after each code, so that a keyboard-wedge scanner can send the next. */
 export function CodeField({shouldFocus, onSubmit}: CodeFieldProps) {
   const {t} = useTranslation('scan');
+  const {fontScale} = useWindowDimensions();
   const fieldRef = useRef<TextFieldHandle>(null);
   const [text, setText] = useState('');
 
@@ -29,7 +33,7 @@ export function CodeField({shouldFocus, onSubmit}: CodeFieldProps) {
 
   return (
     <View style={styles.row}>
-      <View style={styles.field}>
+      <View style={[styles.field, {flexBasis: MIN_FIELD_WIDTH * fontScale}]}>
         <TextField
           ref={fieldRef}
           isLabelInside
@@ -59,6 +63,6 @@ export function CodeField({shouldFocus, onSubmit}: CodeFieldProps) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  field: {flexGrow: 100, flexBasis: 190},
+  field: {flexGrow: 100, flexShrink: 1},
   submit: {flexGrow: 1},
 });

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useShallow} from 'zustand/react/shallow';
-import {useSync, useSyncEngine} from '@/entities/sync/model/SyncContext';
+import {useSync} from '@/entities/sync/model/SyncContext';
+import {useSnapshotRefresh} from '@/entities/sync/model/useSnapshotRefresh';
 import {useWork} from '@/entities/work/model/WorkContext';
 import type {WorkOrder, WorkOrderKind} from '@/shared/api/types';
 import {useToday} from '@/shared/lib/useToday';
@@ -23,7 +24,6 @@ export function filterByKind(
 
 export function useManifest() {
   const today = useToday();
-  const syncEngine = useSyncEngine();
   const isOffline = useSync(sync => sync.isOffline);
   const hasSnapshot = useWork(state => state.hasSnapshot);
   const manifests = useWork(state => state.manifests);
@@ -31,7 +31,7 @@ export function useManifest() {
     useShallow(state => listVisibleWorkOrders(state, today)),
   );
   const [filter, setFilter] = useState<KindFilter>('all');
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const {isRefreshing, refreshSnapshot} = useSnapshotRefresh();
 
   const matches = filterByKind(workOrders, filter);
   const dates = matches.map(
@@ -46,12 +46,6 @@ export function useManifest() {
         : null,
   }));
 
-  async function refreshManifest() {
-    setIsRefreshing(true);
-    await syncEngine.refreshSnapshot();
-    setIsRefreshing(false);
-  }
-
   return {
     today,
     isOffline,
@@ -61,6 +55,6 @@ export function useManifest() {
     filter,
     setFilter,
     isRefreshing,
-    refreshManifest,
+    refreshSnapshot,
   };
 }

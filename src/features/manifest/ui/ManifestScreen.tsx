@@ -36,7 +36,7 @@ export function ManifestScreen() {
     filter,
     setFilter,
     isRefreshing,
-    refreshManifest,
+    refreshSnapshot,
   } = useManifest();
 
   function renderItem({item: {workOrder, headingDate}}: {item: ManifestItem}) {
@@ -56,7 +56,7 @@ export function ManifestScreen() {
     const refreshAction = {
       icon: 'refresh',
       isBusy: isRefreshing,
-      onPress: refreshManifest,
+      onPress: refreshSnapshot,
     } as const;
 
     if (!hasSnapshot) {
@@ -133,7 +133,7 @@ export function ManifestScreen() {
         ListHeaderComponent={listHeader}
         ListEmptyComponent={renderEmptyState()}
         refreshing={isRefreshing}
-        onRefresh={refreshManifest}
+        onRefresh={refreshSnapshot}
         maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={listContentStyle}
       />

@@ -6,14 +6,19 @@ import {joinDetails} from '@/shared/format';
 import {useTranslation} from '@/shared/i18n';
 import {ListRow, StatusBadge} from '@/shared/ui';
 
-type PieceRowProps = {stopPiece: StopPiece} & Pick<
-  ComponentProps<typeof ListRow>,
-  'leading' | 'role' | 'aria-checked' | 'onPress'
->;
+type PieceRowProps = StopPiece &
+  Pick<
+    ComponentProps<typeof ListRow>,
+    'leading' | 'role' | 'aria-checked' | 'onPress'
+  >;
 
-export function PieceRow({stopPiece, ...rowProps}: PieceRowProps) {
+export function PieceRow({
+  piece,
+  seat,
+  isNotPickedUp,
+  ...rowProps
+}: PieceRowProps) {
   const {t} = useTranslation('stopFlow');
-  const {piece, seat, isNotPickedUp} = stopPiece;
 
   return (
     <ListRow

@@ -1,6 +1,3 @@
-import {View} from 'react-native';
-import {isScanned} from '@/entities/piece/model/pieceCounts';
-import type {StopPiece} from '@/entities/piece/model/stopPieces';
 import {normalizeBarcode} from '@/entities/scan/model/normalizeBarcode';
 import {ScanPanel} from '@/entities/scan/ui/ScanPanel';
 import {joinDetails} from '@/shared/format';
@@ -8,7 +5,6 @@ import {useTranslation} from '@/shared/i18n';
 import {
   ConfirmSheet,
   ContinueButton,
-  Icon,
   Screen,
   Text,
   VirtualCardList,
@@ -16,7 +12,7 @@ import {
 import {sortForScanning} from '../model/stopProgress';
 import {usePieceScanning} from '../model/usePieceScanning';
 import {ExtraPieceSheet} from './ExtraPieceSheet';
-import {PieceRow} from './PieceRow';
+import {ScanPieceRow} from './ScanPieceRow';
 import type {StepProps} from './stepProps';
 import {StepTitle} from './StepTitle';
 
@@ -30,29 +26,6 @@ export function ScanStep({
     flow.progress;
   const scanning = usePieceScanning(stop.id, flow.advanceAfterLastScan);
   const {extraCode, undoPiece} = scanning;
-
-  function renderPiece(stopPiece: StopPiece) {
-    const isDone = isScanned(stopPiece.piece);
-    return (
-      <PieceRow
-        stopPiece={stopPiece}
-        leading={
-          <View
-            accessible
-            role="img"
-            aria-label={t(isDone ? 'scan.scanned' : 'scan.notScanned')}>
-            <Icon
-              name={isDone ? 'check-circle' : 'circle-outline'}
-              color={isDone ? 'success' : 'textSecondary'}
-            />
-          </View>
-        }
-        onPress={
-          isDone ? () => scanning.setUndoPiece(stopPiece.piece) : undefined
-        }
-      />
-    );
-  }
 
   return (
     <Screen
@@ -68,7 +41,9 @@ export function ScanStep({
       <VirtualCardList
         items={sortForScanning(pieces)}
         getKey={({piece}) => piece.id}
-        renderRow={renderPiece}
+        renderRow={stopPiece => (
+          <ScanPieceRow {...stopPiece} onUndo={scanning.setUndoPiece} />
+        )}
         header={
           <>
             <ScanPanel

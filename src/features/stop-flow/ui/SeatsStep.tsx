@@ -43,7 +43,7 @@ export function SeatsStep({flow, header}: StepProps) {
     const isSelected = selectedIds.has(stopPiece.piece.id);
     return (
       <PieceRow
-        stopPiece={stopPiece}
+        {...stopPiece}
         role="checkbox"
         aria-checked={isSelected}
         leading={
