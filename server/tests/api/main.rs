@@ -11,6 +11,7 @@ mod cleanup;
 mod cli;
 mod configuration;
 mod dispatch;
+mod every_route;
 mod files;
 mod health;
 mod http;

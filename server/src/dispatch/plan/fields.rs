@@ -2,11 +2,11 @@
 
 use std::ops::RangeInclusive;
 
-use chrono::{DateTime, Datelike, NaiveDate, SubsecRound, Utc};
+use chrono::{DateTime, Datelike, NaiveDate, Utc};
 
 use crate::error::{ApiError, ApiResult};
 use crate::limits::{MAX_CODE_LENGTH, MAX_NOTE_LENGTH};
-use crate::validation::{check_max_length, check_no_control_characters};
+use crate::validation::{check_max_length, check_no_control_characters, parse_optional_name};
 
 /// Excludes two-digit years, and the year 1 that some systems send in place of null.
 const VALID_YEARS: RangeInclusive<i32> = 1971..=9999;
@@ -53,6 +53,12 @@ pub fn parse_quantity(field: &str, value: i32) -> ApiResult<i32> {
     Ok(value)
 }
 
+/// Joins the words of a value with single spaces. A blank value is `None`.
+pub fn parse_line(field: &str, value: Option<&str>) -> ApiResult<Option<String>> {
+    let words: Vec<&str> = value.unwrap_or_default().split_whitespace().collect();
+    Ok(parse_optional_name(field, Some(&words.join(" ")))?.map(str::to_owned))
+}
+
 /// Trims a value that may span lines. A blank value is `None`.
 pub fn parse_text(field: &str, value: Option<&str>) -> ApiResult<Option<String>> {
     let text = value.unwrap_or_default().trim().replace("\r\n", "\n");
@@ -93,9 +99,10 @@ pub fn parse_time(field: &str, value: Option<&str>) -> ApiResult<Option<DateTime
     TIME_FORMATS
         .iter()
         .find_map(|format| DateTime::parse_from_str(&value, format).ok())
-        .map(|time| time.to_utc())
+        // Whole seconds, which also keeps a leap second within its year.
+        .and_then(|time| DateTime::from_timestamp(time.timestamp(), 0))
         .filter(|time| VALID_YEARS.contains(&time.year()))
-        .map(|time| Some(time.trunc_subsecs(0)))
+        .map(Some)
         .ok_or_else(|| {
             let reason =
                 "must be a time after 1970 with a UTC offset, such as 2030-01-31T09:00:00-06:00";

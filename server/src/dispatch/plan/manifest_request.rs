@@ -6,15 +6,15 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::fields::{
-    FieldPath, check_count, parse_code, parse_coordinates, parse_date, parse_quantity, parse_text,
-    parse_time,
+    FieldPath, check_count, parse_code, parse_coordinates, parse_date, parse_line, parse_quantity,
+    parse_text, parse_time,
 };
 use super::ids::PlanIds;
 use crate::error::ApiResult;
 use crate::limits::{
     MAX_MANIFEST_PIECES, MAX_MANIFEST_STOPS, MAX_MANIFEST_WORK_ORDERS, MAX_STOP_PIECES,
 };
-use crate::validation::{parse_name, parse_optional_name};
+use crate::validation::parse_name;
 use crate::work::{ManifestStatus, StopKind, WorkOrderKind};
 
 #[derive(Deserialize, ToSchema)]
@@ -217,20 +217,16 @@ fn parse_stop(
         return Err(path.reject("window_end", "must not be before window_start"));
     }
     let (lat, lng) = parse_coordinates(path, plan.lat, plan.lng)?.unzip();
-    let parse_line = |field_name, value: &Option<String>| {
-        parse_optional_name(&path.join(field_name), value.as_deref())
-            .map(|value| value.map(str::to_owned))
-    };
     Ok(StopRow {
         id: plan.id,
         work_order_id,
         seq: parse_quantity(&path.join("seq"), plan.seq.unwrap_or(position))?,
         kind: plan.kind,
         linked_pickup_stop_id: plan.linked_pickup_stop_id,
-        name: parse_line("name", &plan.name)?,
+        name: parse_line(&path.join("name"), plan.name.as_deref())?,
         address: parse_text(&path.join("address"), Some(&plan.address))?
             .ok_or_else(|| path.reject("address", "must not be empty"))?,
-        contact_phone: parse_line("contact_phone", &plan.contact_phone)?,
+        contact_phone: parse_line(&path.join("contact_phone"), plan.contact_phone.as_deref())?,
         note: parse_text(&path.join("note"), plan.note.as_deref())?,
         lat,
         lng,

@@ -5,8 +5,8 @@ use sqlx::AssertSqlSafe;
 use uuid::Uuid;
 
 use crate::support::*;
+use crate::sync::operations::*;
 
-pub const TIME: &str = "2030-01-31T15:00:00Z";
 pub const PICKUP: &str = "/work_orders/0/stops/0";
 pub const DELIVERY: &str = "/work_orders/0/stops/1";
 
@@ -32,7 +32,7 @@ impl Plan {
                 "linked_pickup_stop_id": pickup_id, "name": "Mercer Dental",
                 "address": "410 Mercer St", "contact_phone": "555-0100", "note": "Rear door",
                 "lat": 41.8781, "lng": -87.6298,
-                "window_start": TIME, "window_end": "2030-01-31T17:00:00Z",
+                "window_start": "2030-01-31T15:00:00Z", "window_end": "2030-01-31T17:00:00Z",
                 "pieces": [build_piece("PKG-1")],
             },
         ]);
@@ -86,8 +86,8 @@ impl Plan {
         self.body.pointer(pointer).unwrap().clone()
     }
 
-    pub fn get_id(&self, pointer: &str) -> String {
-        get_string(&self.get_value(pointer), "id")
+    pub fn get_id(&self, pointer: &str) -> Uuid {
+        get_uuid(&self.get_value(pointer))
     }
 }
 
@@ -95,70 +95,24 @@ pub fn build_piece(barcode: &str) -> Value {
     json!({"id": Uuid::new_v4(), "barcode": barcode, "description": "Carton"})
 }
 
-pub fn build_item(table: &str, op: &str, payload: Value) -> Value {
-    json!({"id": Uuid::new_v4(), "table": table, "op": op, "base_revision": 0, "payload": payload})
+/// Scans the first piece of the plan's pickup.
+pub fn build_pickup_scan(plan: &Plan) -> Value {
+    let piece_id = plan.get_id(&format!("{PICKUP}/pieces/0"));
+    build_scan(plan.get_id(PICKUP), piece_id)
 }
 
-pub fn build_arrival(stop_id: &str) -> Value {
-    let payload = json!({
-        "id": stop_id, "status": "arrived", "arrived_at": TIME,
-        "arrival_lat": 41.5, "arrival_lng": -87.5,
+pub fn build_signed_document(stop_id: Uuid, [page_id, signature_id, pdf_id]: [Uuid; 3]) -> Value {
+    let signature = json!({
+        "kind": "bol", "pdf_path": pdf_id, "file_name": "WO-1-1-bol.pdf",
+        "signer_name": "Receiver", "signature_path": signature_id, "signed_at": TIME,
+        "signature_box": {"page": 0, "x": 0.6, "y": 0.8, "w": 0.3, "h": 0.1}, "stamped": true,
     });
-    build_item("stop", "update", payload)
+    with_payload(build_document(stop_id, page_id), signature)
 }
 
-/// Scans the first piece of the stop at the JSON pointer.
-pub fn build_scan(plan: &Plan, stop_pointer: &str) -> Value {
-    let payload = json!({
-        "id": Uuid::new_v4(), "target_type": "stop", "target_id": plan.get_id(stop_pointer),
-        "code": "PKG-1", "method": "typed", "result": "accepted", "at": TIME,
-        "lat": null, "lng": null, "piece_id": plan.get_id(&format!("{stop_pointer}/pieces/0")),
-    });
-    build_item("scan_event", "insert", payload)
-}
-
-pub fn build_extra_piece(stop_id: &str) -> Value {
-    let payload = json!({
-        "id": Uuid::new_v4(), "stop_id": stop_id, "barcode": "XTRA-1",
-        "extra_note": "Not on the list", "scanned_at": TIME,
-    });
-    build_item("piece", "insert", payload)
-}
-
-pub fn build_receipt(pieces_expected: u32, pieces_confirmed: u32) -> Value {
-    let line = json!({
-        "code": "PKG-1", "description": "Carton", "seat_label": null, "status": "confirmed",
-        "quantity": 1, "note": null,
-    });
-    json!({
-        "id": Uuid::new_v4(), "pieces_expected": pieces_expected,
-        "pieces_confirmed": pieces_confirmed, "lines": [line],
-    })
-}
-
-/// Closes a stop of two pieces of which one is scanned.
-pub fn build_partial_close(stop_id: &str) -> Value {
-    let receipt = build_receipt(2, 1);
-    let payload =
-        json!({"id": stop_id, "status": "partial", "closed_at": TIME, "receipt": receipt});
-    build_item("stop", "update", payload)
-}
-
-pub fn build_document(stop_id: &str, [page_id, signature_id, pdf_id]: [Uuid; 3]) -> Value {
-    let payload = json!({
-        "id": Uuid::new_v4(), "stop_id": stop_id, "packing_order_id": null, "kind": "bol",
-        "page_paths": [page_id], "pdf_path": pdf_id, "file_name": "WO-1-1-bol.pdf",
-        "signer_name": "Receiver", "signature_path": signature_id,
-        "signature_box": {"page": 0, "x": 0.6, "y": 0.8, "w": 0.3, "h": 0.1},
-        "signed_at": TIME, "stamped": true, "upload_state": "uploaded", "supersedes_id": null,
-        "created_at": TIME,
-    });
-    build_item("paperwork_doc", "insert", payload)
-}
-
-pub fn build_line_update(line_id: &str, quantity: u32) -> Value {
+pub fn build_line_update(line_id: Uuid, quantity: u32) -> Value {
     let payload = json!({"id": line_id, "qty_received": quantity, "qty_packed": quantity});
-    build_item("packing_line", "update", payload)
+    build_update("packing_line", payload)
 }
 
 pub fn build_ping(lat: f64, at: &str) -> Value {
@@ -224,8 +178,9 @@ impl DispatchFixture {
         request.expect_json(StatusCode::OK).await
     }
 
-    /// Sends outbox items as `driver`, and asserts that each has `expected_status`.
-    pub async fn send_items(&self, items: &[Value], expected_status: &str) {
+    /// Sends outbox operations as `driver`, and asserts that each has `expected_status`.
+    pub async fn send_operations(&self, operations: &[Value], expected_status: &str) {
+        let items = build_items(0, operations);
         let request = self.app.post("/outbox").json(&json!({"items": items}));
         let request = request.bearer_auth(&self.driver.access_token);
         let response = request.expect_json(StatusCode::OK).await;
@@ -233,7 +188,7 @@ impl DispatchFixture {
         assert_eq!(statuses, vec![expected_status; items.len()], "{response}");
     }
 
-    pub async fn send_ping(&self, ping: Value) {
+    pub async fn send_ping(&self, ping: &Value) {
         let request = self.app.post("/pings").json(&json!({"pings": [ping]}));
         let request = request.bearer_auth(&self.driver.access_token);
         request.expect_json(StatusCode::OK).await;
@@ -251,13 +206,13 @@ impl DispatchFixture {
     pub async fn work_pickup(&self) {
         let stop_id = self.manifest.get_id(PICKUP);
         let items = [
-            build_arrival(&stop_id),
-            build_scan(&self.manifest, PICKUP),
-            build_extra_piece(&stop_id),
-            build_document(&stop_id, self.upload_document_files().await),
-            build_partial_close(&stop_id),
+            build_arrival(stop_id),
+            build_pickup_scan(&self.manifest),
+            build_extra_piece(stop_id),
+            build_signed_document(stop_id, self.upload_document_files().await),
+            build_close(stop_id, "partial"),
         ];
-        self.send_items(&items, "applied").await;
+        self.send_operations(&items, "applied").await;
     }
 
     /// Returns every row of every table as `table: json`, sorted.
@@ -279,4 +234,8 @@ impl DispatchFixture {
 pub fn list_values(rows: &Value, key: &str) -> Vec<Value> {
     let rows = rows.as_array().unwrap();
     rows.iter().map(|row| row[key].clone()).collect()
+}
+
+pub fn get_uuid(row: &Value) -> Uuid {
+    get_string(row, "id").parse().unwrap()
 }

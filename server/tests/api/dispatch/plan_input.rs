@@ -26,7 +26,7 @@ async fn other_spellings_of_a_plan_are_the_same_plan() {
         .with_value(&format!("{PICKUP}/lng"), json!(0));
     assert!(!fixture.send_plan(&ungeocoded).await);
 
-    let uppercase_id = fixture.manifest.get_id(DELIVERY).to_uppercase();
+    let uppercase_id = fixture.manifest.get_id(DELIVERY).to_string().to_uppercase();
     for (object_pointer, key, value) in [
         ("", "status", json!(null)),
         ("/work_orders/0", "number", json!(" WO-1   ")),
@@ -37,6 +37,7 @@ async fn other_spellings_of_a_plan_are_the_same_plan() {
         (PICKUP, "pieces/0/barcode", json!("  pkg-1  ")),
         (PICKUP, "pieces/0/barcode", json!("\u{2}PKG-1\r\n")),
         (DELIVERY, "id", json!(uppercase_id)),
+        (DELIVERY, "name", json!("Mercer\r\n\tDental")),
         (DELIVERY, "window_start", json!("2030-01-31T09:00:00-06:00")),
         (DELIVERY, "window_start", json!("2030-01-31T20:30:00+0530")),
         (DELIVERY, "window_start", json!("2030-01-31 15:00:00+00")),

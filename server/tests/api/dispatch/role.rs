@@ -9,6 +9,7 @@ use uuid::Uuid;
 use super::documentation::{extract_examples, run_to_completion};
 use super::fixture::*;
 use crate::support::*;
+use crate::sync::operations::*;
 
 const INSUFFICIENT_PRIVILEGE: &str = "42501";
 
@@ -168,11 +169,11 @@ async fn the_documented_sql_reads_results() {
     let fixture = DispatchFixture::spawn().await;
     fixture.work_pickup().await;
     fixture
-        .send_ping(build_ping(41.25, "2020-01-01T00:00:00Z"))
+        .send_ping(&build_ping(41.25, "2020-01-01T00:00:00Z"))
         .await;
     fixture.remove_plan(&fixture.manifest).await;
-    let late_arrival = build_arrival(&fixture.manifest.get_id(DELIVERY));
-    fixture.send_items(&[late_arrival], "conflict").await;
+    let late_arrival = build_arrival(fixture.manifest.get_id(DELIVERY));
+    fixture.send_operations(&[late_arrival], "conflict").await;
     let role = DispatchRole::create(&fixture.app).await;
 
     let output = role.run_examples("Read results");
