@@ -18,7 +18,7 @@ pub const MAX_NOTE_LENGTH: usize = 2_000;
 pub const MIN_REASON_LENGTH: usize = 3;
 pub const MAX_NAME_LENGTH: usize = 200;
 pub const MAX_MANIFEST_BODY_BYTES: usize = 32 * MIB;
-pub const MAX_MANIFEST_WORK_ORDERS: usize = 5_000;
+pub const MAX_MANIFEST_WORK_ORDERS: usize = 1_000;
 pub const MAX_MANIFEST_STOPS: usize = 5_000;
 pub const MAX_MANIFEST_PIECES: usize = 50_000;
 /// A stop's receipt lists every piece, and has to fit in one outbox batch.
