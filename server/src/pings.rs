@@ -12,7 +12,7 @@ use crate::auth::AuthenticatedDriver;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::JsonBody;
 use crate::limits::{MAX_PING_BODY_BYTES, MAX_PINGS};
-use crate::validation::{check_position, check_year};
+use crate::validation::{check_position, check_time};
 
 #[derive(Serialize, Deserialize, ToSchema)]
 #[serde(deny_unknown_fields)]
@@ -81,5 +81,5 @@ fn validate_ping(field: &str, ping: &LocationPing) -> ApiResult<()> {
         )));
     }
     check_position(field, ping.lat, ping.lng)?;
-    check_year(&format!("{field}.at"), ping.at)
+    check_time(&format!("{field}.at"), ping.at)
 }

@@ -1,4 +1,4 @@
-use chrono::Datelike;
+use chrono::{DateTime, Datelike, Timelike, Utc};
 
 use crate::error::{ApiError, ApiResult};
 use crate::limits::{MAX_NAME_LENGTH, YEAR_RANGE};
@@ -30,6 +30,16 @@ pub fn check_year(field: &str, value: impl Datelike) -> ApiResult<()> {
         )));
     }
     Ok(())
+}
+
+pub fn check_time(field: &str, time: DateTime<Utc>) -> ApiResult<()> {
+    // chrono reads a 60th second as a leap second, which PostgreSQL does not always accept.
+    if time.nanosecond() >= 1_000_000_000 {
+        return Err(ApiError::InvalidRequest(format!(
+            "{field}: the second must be below 60"
+        )));
+    }
+    check_year(field, time)
 }
 
 pub fn check_position(field: &str, lat: f64, lng: f64) -> ApiResult<()> {

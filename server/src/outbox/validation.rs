@@ -11,7 +11,7 @@ use super::payloads::{
 use crate::error::ApiError;
 use crate::limits::{MAX_CODE_LENGTH, MAX_DOCUMENT_PAGES, MAX_NOTE_LENGTH, MIN_REASON_LENGTH};
 use crate::snapshot::rows::PaperworkDoc;
-use crate::validation::{check_max_length, check_position, check_year};
+use crate::validation::{check_max_length, check_position, check_time};
 use crate::work::{ReceiptLineStatus, ScanResult, SignatureBox, TargetType, UploadState};
 
 /// Allows for rounding in a box that was dragged against the edge of the page.
@@ -84,7 +84,7 @@ fn validate_stop_update(update: &StopUpdate) -> Validation {
         | StopUpdate::Partial {
             closed_at, receipt, ..
         } => {
-            check_year("closed_at", *closed_at)?;
+            check_time("closed_at", *closed_at)?;
             validate_receipt(receipt)
         }
         StopUpdate::Refused {
@@ -93,7 +93,7 @@ fn validate_stop_update(update: &StopUpdate) -> Validation {
             receipt,
             ..
         } => {
-            check_year("closed_at", *closed_at)?;
+            check_time("closed_at", *closed_at)?;
             check_note("refusal_reason", Some(refusal_reason))?;
             require(
                 is_valid_reason(refusal_reason),
@@ -153,7 +153,7 @@ fn validate_extra_piece(piece: &PieceInsert) -> Validation {
     if piece.barcode.trim().is_empty() {
         return Err(Rejection::invalid("barcode: must not be empty"));
     }
-    check_year("scanned_at", piece.scanned_at)?;
+    check_time("scanned_at", piece.scanned_at)?;
     check_note("extra_note", Some(&piece.extra_note))?;
     require(
         !piece.extra_note.trim().is_empty(),
@@ -175,7 +175,7 @@ fn validate_packing_order_update(update: &PackingOrderUpdate) -> Validation {
             receipt,
             ..
         } => {
-            check_year("completed_at", *completed_at)?;
+            check_time("completed_at", *completed_at)?;
             check_note("short_pack_reason", short_pack_reason.as_deref())?;
             validate_receipt(receipt)
         }
@@ -199,9 +199,9 @@ fn validate_document(document: &PaperworkDoc) -> Validation {
     }
     check_note("file_name", document.file_name.as_deref())?;
     check_note("signer_name", document.signer_name.as_deref())?;
-    check_year("created_at", document.created_at)?;
+    check_time("created_at", document.created_at)?;
     if let Some(signed_at) = document.signed_at {
-        check_year("signed_at", signed_at)?;
+        check_time("signed_at", signed_at)?;
     }
     if document
         .signature_box
@@ -258,7 +258,7 @@ fn require(condition: bool, error_code: OutboxErrorCode) -> Validation {
 }
 
 fn check_event(field: &str, time: DateTime<Utc>, lat: Option<f64>, lng: Option<f64>) -> Validation {
-    check_year(field, time)?;
+    check_time(field, time)?;
     match (lat, lng) {
         (Some(lat), Some(lng)) => Ok(check_position("position", lat, lng)?),
         (None, None) => Ok(()),
