@@ -1,5 +1,5 @@
 import type {PropsWithChildren, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
   spacing,
   touchTarget,
@@ -9,6 +9,8 @@ import {
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
+
+const MIN_TEXT_WIDTH = 120;
 
 interface ListRowProps
   extends
@@ -38,11 +40,12 @@ export function ListRow({
   children,
   ...touchableProps
 }: ListRowProps) {
+  const {fontScale} = useWindowDimensions();
   const content = (
     <>
       {leading}
       <View style={styles.body}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
           <Text variant={titleVariant} color={titleColor}>
             {title}
           </Text>
@@ -85,5 +88,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 120},
+  texts: {flexGrow: 1, flexShrink: 1},
 });

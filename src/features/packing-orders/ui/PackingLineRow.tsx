@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {stepLineQuantity} from '@/entities/packing-order/model/lineActions';
 import {
   getQuantity,
@@ -14,6 +14,8 @@ import {usePlatform} from '@/shared/platform/PlatformContext';
 import {createStyles, radii, spacing, touchTarget} from '@/shared/theme';
 import {Icon, IconButton, ProgressBar, Text, Touchable} from '@/shared/ui';
 
+const MIN_TEXT_WIDTH = 120;
+
 interface PackingLineRowProps {
   line: PackingLine;
   phase: PackingPhase;
@@ -27,6 +29,7 @@ export const PackingLineRow = memo(function PackingLineRow({
 }: PackingLineRowProps) {
   const {t} = useTranslation('packing');
   const styles = useStyles();
+  const {fontScale} = useWindowDimensions();
   const commit = useCommit();
   const {haptics} = usePlatform();
   const code = normalizeBarcode(line.sku);
@@ -41,7 +44,7 @@ export const PackingLineRow = memo(function PackingLineRow({
 
   return (
     <View style={styles.row}>
-      <View style={styles.texts}>
+      <View style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
         <Text variant="code">{code}</Text>
         {line.description ? (
           <Text variant="detail" color="textSecondary">
@@ -100,7 +103,7 @@ const useStyles = createStyles(colors => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 120},
+  texts: {flexGrow: 1, flexShrink: 1},
   progress: {paddingTop: 6},
   stepper: {flexDirection: 'row', alignItems: 'center', maxWidth: '100%'},
   quantity: {
