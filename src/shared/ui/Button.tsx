@@ -1,7 +1,6 @@
 import {
   ActivityIndicator,
   StyleSheet,
-  useWindowDimensions,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -17,6 +16,7 @@ import {
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useIsLargeText} from './useIsLargeText';
 
 interface ButtonColors {
   foreground: ColorName;
@@ -31,10 +31,8 @@ const VARIANT_COLORS = {
   header: {foreground: 'onHeader', background: 'headerControl'},
 } satisfies Record<string, ButtonColors>;
 
-const DISABLED_COLORS: ButtonColors = {
-  foreground: 'neutral',
-  background: 'neutralTint',
-};
+// A gray fill would be mistaken for the tonal variant, so a disabled button is an outline.
+const DISABLED_COLORS: ButtonColors = {foreground: 'neutral', background: null};
 
 export interface ButtonProps {
   label: string;
@@ -57,8 +55,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const {colors} = useTheme();
-  // With large text, the label needs the icon's width.
-  const hasRoomForIcon = useWindowDimensions().fontScale < 1.5;
+  const isLargeText = useIsLargeText();
   const {foreground, background} = isDisabled
     ? DISABLED_COLORS
     : VARIANT_COLORS[variant];
@@ -74,10 +71,11 @@ export function Button({
         isProminent && styles.prominent,
         variant === 'header' && styles.header,
         background && {backgroundColor: colors[background]},
+        isDisabled && [styles.disabled, {borderColor: colors.fieldBorder}],
         style,
       ]}>
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && hasRoomForIcon && !isBusy && (
+      {icon && !isLargeText && !isBusy && (
         <Icon name={icon} size={22} color={foreground} />
       )}
       <Text
@@ -105,6 +103,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
+  disabled: {borderWidth: 1, borderStyle: 'dashed'},
   header: {paddingHorizontal: spacing.md},
   prominent: {minHeight: touchTarget.primary, borderRadius: radii.card},
 });

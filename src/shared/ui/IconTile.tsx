@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {radii, useTheme, type Tone} from '@/shared/theme';
 import {Icon, type IconName} from './Icon';
+import {useIsLargeText} from './useIsLargeText';
 
 interface IconTileProps {
   icon: IconName;
@@ -9,8 +10,14 @@ interface IconTileProps {
   isLarge?: boolean;
 }
 
+/** Decorative. The small tile shares a row with text, so large text hides it. */
 export function IconTile({icon, tone = 'accent', isLarge}: IconTileProps) {
   const {colors} = useTheme();
+  const isLargeText = useIsLargeText();
+
+  if (isLargeText && !isLarge) {
+    return null;
+  }
 
   return (
     <View

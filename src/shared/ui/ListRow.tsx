@@ -19,6 +19,7 @@ interface ListRowProps
   title: string;
   titleVariant?: TextVariant;
   titleColor?: ColorName;
+  titleLineLimit?: number;
   subtitle?: string | null;
   leading?: ReactNode;
   /** Moves below the text when the row is too narrow for both. */
@@ -32,6 +33,7 @@ export function ListRow({
   title,
   titleVariant = 'bodyStrong',
   titleColor,
+  titleLineLimit,
   subtitle,
   leading,
   trailing,
@@ -46,7 +48,10 @@ export function ListRow({
       {leading}
       <View style={styles.body}>
         <View style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
-          <Text variant={titleVariant} color={titleColor}>
+          <Text
+            variant={titleVariant}
+            color={titleColor}
+            numberOfLines={titleLineLimit}>
             {title}
           </Text>
           {children}

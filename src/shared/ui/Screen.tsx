@@ -53,7 +53,7 @@ export function Screen({
 
 /** The page padding, for a virtualized list's `contentContainerStyle`. */
 export const {listContentStyle} = StyleSheet.create({
-  listContentStyle: {padding: spacing.lg},
+  listContentStyle: {flexGrow: 1, padding: spacing.lg},
 });
 
 const useStyles = createStyles(colors => ({
@@ -66,7 +66,7 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.card,
   },
   footer: {
-    gap: spacing.xs,
+    gap: 6,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },

@@ -26,9 +26,12 @@ export function StepIndicator({
   const {t} = useTranslation();
   const styles = useStyles();
   const {width, fontScale} = useWindowDimensions();
-  const requiredWidth =
-    labels.join('').length * CHARACTER_WIDTH * fontScale +
-    labels.length * spacing.sm;
+  const requiredWidth = labels
+    .map(label => label.length * CHARACTER_WIDTH * fontScale + spacing.xs)
+    .reduce(
+      (sum, labelWidth) => sum + Math.max(labelWidth, touchTarget.minimum),
+      0,
+    );
   const showsLabels = requiredWidth <= width - 2 * spacing.lg;
 
   return (
@@ -79,11 +82,14 @@ export function StepIndicator({
 
 const useStyles = createStyles(colors => ({
   indicator: {marginTop: -spacing.sm, marginBottom: -spacing.md},
-  steps: {flexDirection: 'row', gap: spacing.xs},
+  // The gaps are padding, so that six steps are each a full touch target at 320 dp.
+  steps: {flexDirection: 'row', marginHorizontal: -spacing.xs / 2},
   step: {
     flexGrow: 1,
     gap: 6,
+    minWidth: touchTarget.minimum,
     minHeight: touchTarget.minimum,
+    paddingHorizontal: spacing.xs / 2,
     paddingTop: spacing.md,
   },
   bar: {

@@ -28,3 +28,4 @@ export * from './toast';
 export * from './Touchable';
 export * from './ValueRow';
 export * from './VirtualCardList';
+export {useIsLargeText} from './useIsLargeText';

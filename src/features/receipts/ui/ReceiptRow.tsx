@@ -41,6 +41,7 @@ export const ReceiptRow = memo(function ReceiptRow({
           )
         }
         title={name}
+        titleLineLimit={2}
         subtitle={joinDetails(
           stop
             ? t('stopNumber', {seq: stop.seq})

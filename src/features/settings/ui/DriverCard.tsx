@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {useWork} from '@/entities/work/model/WorkContext';
 import {joinDetails} from '@/shared/format';
 import {createStyles, radii, spacing} from '@/shared/theme';
-import {Card, Text} from '@/shared/ui';
+import {Card, Text, useIsLargeText} from '@/shared/ui';
 
 function getInitials(name: string): string {
   const words = name.trim().split(/\s+/).slice(0, 2);
@@ -14,16 +14,19 @@ function getInitials(name: string): string {
 
 export function DriverCard() {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const driver = useWork(state => state.driver);
   const organizationName = useWork(state => state.organization.name);
 
   return (
     <Card isFeatured style={styles.card}>
-      <View aria-hidden style={styles.avatar}>
-        <Text variant="heading" color="accent" maxFontSizeMultiplier={1}>
-          {getInitials(driver.display_name)}
-        </Text>
-      </View>
+      {!isLargeText && (
+        <View aria-hidden style={styles.avatar}>
+          <Text variant="heading" color="accent" maxFontSizeMultiplier={1}>
+            {getInitials(driver.display_name)}
+          </Text>
+        </View>
+      )}
       <View style={styles.texts}>
         <Text variant="cardTitle">{driver.display_name}</Text>
         <Text variant="detail" color="textSecondary">

@@ -41,7 +41,10 @@ export function sortForScanning(pieces: readonly StopPiece[]): StopPiece[] {
     piece.scanned_at === null
       ? Number.MAX_SAFE_INTEGER
       : Date.parse(piece.scanned_at);
+  // Pieces arrive in text order; the length puts PKG-2 before PKG-10.
   return [...pieces].sort(
-    (left, right) => getScanTimeMs(right) - getScanTimeMs(left),
+    (left, right) =>
+      getScanTimeMs(right) - getScanTimeMs(left) ||
+      left.piece.barcode.length - right.piece.barcode.length,
   );
 }

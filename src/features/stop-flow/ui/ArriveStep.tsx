@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {usePositionWatch} from '@/entities/location/model/LocationContext';
+import {splitAddress} from '@/entities/stop/model/splitAddress';
 import {
   CallButton,
   CallDispatchButton,
@@ -11,7 +12,6 @@ import {useWarningDistance} from '@/entities/stop/ui/useWarningDistance';
 import {LocationDeniedBanner} from '@/entities/work-order/ui/LocationDeniedBanner';
 import {useTranslation} from '@/shared/i18n';
 import {Banner, Button, ButtonRow, Card, Screen, Text} from '@/shared/ui';
-import {splitAddress} from '../model/splitAddress';
 import {StopDetails} from './StopDetails';
 import type {StepProps} from './stepProps';
 

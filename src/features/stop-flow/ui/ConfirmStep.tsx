@@ -1,8 +1,8 @@
+import {splitAddress} from '@/entities/stop/model/splitAddress';
 import type {StopOutcome} from '@/entities/stop/model/closeStop';
 import {STOP_STATUS_APPEARANCE} from '@/entities/stop/ui/stopAppearance';
 import {useTranslation} from '@/shared/i18n';
 import {Button, Screen, SummaryCard, Text} from '@/shared/ui';
-import {splitAddress} from '../model/splitAddress';
 import type {StepProps} from './stepProps';
 import {StopFacts} from './StopFacts';
 

@@ -1,4 +1,4 @@
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import type {StopOutcome} from '@/entities/stop/model/closeStop';
 import {STOP_STATUS_APPEARANCE} from '@/entities/stop/ui/stopAppearance';
 import {useTranslation} from '@/shared/i18n';
@@ -23,8 +23,6 @@ export function OutcomeOption({
   const {t} = useTranslation('stop');
   const styles = useStyles();
   const {icon, tone} = STOP_STATUS_APPEARANCE[status];
-  // With large text, the outcome's name needs the tile's width.
-  const hasRoomForTile = useWindowDimensions().fontScale < 1.5;
   const radioIcon = isSelected ? 'radiobox-marked' : 'radiobox-blank';
 
   return (
@@ -38,9 +36,7 @@ export function OutcomeOption({
         isSelected && styles.selected,
         isLocked && styles.locked,
       ]}>
-      {hasRoomForTile && (
-        <IconTile icon={icon} tone={isLocked ? 'neutral' : tone} />
-      )}
+      <IconTile icon={icon} tone={isLocked ? 'neutral' : tone} />
       <View style={styles.texts}>
         <Text variant="cardTitle" color={isLocked ? 'neutral' : 'text'}>
           {t(`status.${status}`)}

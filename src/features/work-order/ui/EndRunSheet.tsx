@@ -12,7 +12,7 @@ interface EndRunSheetProps {
 }
 
 export function EndRunSheet({workOrder, onClose}: EndRunSheetProps) {
-  const {t} = useTranslation(['workOrder', 'stop']);
+  const {t} = useTranslation('workOrder');
   const commit = useCommit();
   const {open, completed, total, delivered, partial, refused} = useStopCounts([
     workOrder.id,
@@ -50,14 +50,14 @@ export function EndRunSheet({workOrder, onClose}: EndRunSheetProps) {
         <ValueRow label={t('endRun.delivered')} value={String(delivered)} />
         {partial > 0 && (
           <ValueRow
-            label={t('stop:status.partial')}
+            label={t('endRun.partial')}
             value={String(partial)}
             valueColor="warning"
           />
         )}
         {refused > 0 && (
           <ValueRow
-            label={t('stop:status.refused')}
+            label={t('endRun.refused')}
             value={String(refused)}
             valueColor="danger"
           />

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {getStopTitle} from '@/entities/stop/model/getStopTitle';
+import {splitAddress} from '@/entities/stop/model/splitAddress';
 import {NavigateButton} from '@/entities/stop/ui/StopButtons';
 import {useArrive} from '@/entities/stop/ui/useArrive';
 import {useHoldLabel} from '@/entities/stop/ui/useHoldLabel';
@@ -79,7 +80,7 @@ function NextStopContent({stop, isRunning}: {stop: Stop; isRunning: boolean}) {
           <Text variant="heading">{title}</Text>
           <Text color="textSecondary">
             {joinDetails(
-              title !== stop.address && stop.address,
+              title !== stop.address && splitAddress(stop.address).street,
               t('common:pieceCount', {count: pieceCount}),
             )}
           </Text>

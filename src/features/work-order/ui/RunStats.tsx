@@ -91,9 +91,9 @@ const useStyles = createStyles(colors => ({
   stat: {flexGrow: 100, alignItems: 'flex-start'},
   button: {flexGrow: 1},
   warning: {
-    marginLeft: -spacing.xs,
+    marginHorizontal: -6,
     marginVertical: -2,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 6,
     paddingVertical: 2,
     borderRadius: radii.control,
     backgroundColor: colors.warningTint,

@@ -4,7 +4,7 @@ import {
   STOP_STATUS_APPEARANCE,
 } from '@/entities/stop/ui/stopAppearance';
 import type {Stop} from '@/shared/api/types';
-import {radii, spacing, useTheme} from '@/shared/theme';
+import {radii, spacing, touchTarget, useTheme} from '@/shared/theme';
 import {Icon, Text} from '@/shared/ui';
 
 interface StopMarkerProps {
@@ -24,27 +24,36 @@ export function StopMarker({stop, otherCount, isSelected}: StopMarkerProps) {
   const foreground = isSelected ? 'onPrimary' : tone;
 
   return (
-    <View
-      style={[
-        styles.marker,
-        stop.kind === 'pickup' && styles.pickup,
-        {
-          borderColor: colors[tone],
-          backgroundColor: colors[isSelected ? tone : (`${tone}Tint` as const)],
-        },
-      ]}>
-      <Icon name={icon} size={16} color={foreground} />
-      <Text
-        variant="detailStrong"
-        color={foreground}
-        maxFontSizeMultiplier={1.3}>
-        {otherCount > 0 ? `${stop.seq} +${otherCount}` : stop.seq}
-      </Text>
+    <View style={styles.target}>
+      <View
+        style={[
+          styles.marker,
+          stop.kind === 'pickup' && styles.pickup,
+          {
+            borderColor: colors[tone],
+            backgroundColor:
+              colors[isSelected ? tone : (`${tone}Tint` as const)],
+          },
+        ]}>
+        <Icon name={icon} size={16} color={foreground} />
+        <Text
+          variant="detailStrong"
+          color={foreground}
+          maxFontSizeMultiplier={1.3}>
+          {otherCount > 0 ? `${stop.seq} +${otherCount}` : stop.seq}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  target: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: touchTarget.minimum,
+    minHeight: touchTarget.minimum,
+  },
   marker: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {getStopTitle} from '@/entities/stop/model/getStopTitle';
+import {splitAddress} from '@/entities/stop/model/splitAddress';
 import {StopKindTile} from '@/entities/stop/ui/StopKindTile';
 import {StopStatusBadge} from '@/entities/stop/ui/StopStatusBadge';
 import {useHoldLabel} from '@/entities/stop/ui/useHoldLabel';
@@ -11,7 +13,10 @@ import {
 import {useWork} from '@/entities/work/model/WorkContext';
 import type {Stop} from '@/shared/api/types';
 import {joinDetails, useFormatter} from '@/shared/format';
+import {spacing} from '@/shared/theme';
 import {ListRow, Text} from '@/shared/ui';
+
+const MIN_WIDTH_FOR_STATUS_COLUMN = 375;
 
 /** Selects its own stop, so a change to one stop re-renders one row. */
 export const StopRow = memo(function StopRow({
@@ -32,16 +37,29 @@ function StopRowContent({stop, isNext}: {stop: Stop; isNext: boolean}) {
   const holdLabel = useHoldLabel(stop);
   const windowText = useWindowText(stop);
   const title = getStopTitle(stop);
+  const timeText = stop.closed_at ? formatTime(stop.closed_at) : windowText;
+  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_STATUS_COLUMN;
 
   return (
     <ListRow
       leading={<StopKindTile stop={stop} />}
       title={joinDetails(String(stop.seq), title)}
-      subtitle={stop.closed_at ? formatTime(stop.closed_at) : windowText}
+      titleLineLimit={3}
+      subtitle={
+        title === stop.address ? null : splitAddress(stop.address).street
+      }
       trailing={
-        <StopStatusBadge
-          status={isNext && stop.status === 'pending' ? 'next' : stop.status}
-        />
+        <View style={isNarrow ? styles.statusRow : styles.statusColumn}>
+          <StopStatusBadge
+            status={isNext && stop.status === 'pending' ? 'next' : stop.status}
+          />
+          {timeText && (
+            <Text variant="detail" color="textSecondary">
+              {timeText}
+            </Text>
+          )}
+        </View>
       }
       onPress={() => navigation.navigate('StopFlow', {stopId: stop.id})}>
       {holdLabel && (
@@ -50,11 +68,6 @@ function StopRowContent({stop, isNext}: {stop: Stop; isNext: boolean}) {
         </Text>
       )}
       {!isNext && <WindowWarning stop={stop} />}
-      {title !== stop.address && (
-        <Text variant="detail" color="textSecondary">
-          {stop.address}
-        </Text>
-      )}
     </ListRow>
   );
 }
@@ -68,3 +81,15 @@ function WindowWarning({stop}: {stop: Stop}) {
     </Text>
   ) : null;
 }
+
+const styles = StyleSheet.create({
+  statusColumn: {alignItems: 'flex-end', gap: 2},
+  statusRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    width: '100%',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+});

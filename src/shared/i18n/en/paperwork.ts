@@ -19,7 +19,7 @@ export const paperwork = {
   convert: 'Convert to PDF',
   converting: 'Converting… {{percent}}%',
   openPdf: 'Open PDF',
-  add: 'Add',
+  add: 'Add paperwork',
   addSignature: 'Add signature',
   addSignatureDetail: 'On a scanned page or piece list',
   scanDocument: 'Scan document',

@@ -37,6 +37,8 @@ export const workOrder = {
     completed: 'Stops completed',
     completedValue: '{{completed}} of {{total}}',
     delivered: 'Delivered',
+    partial: 'Partial',
+    refused: 'Refused',
     keepRunning: 'Keep going',
   },
   nextStop: {

@@ -10,7 +10,8 @@ export const common: typeof english = {
   retry: 'Reintentar',
   loading: 'Cargando',
   openSettings: 'Abrir Ajustes',
-  saveFailed: 'No se pudo guardar. Libera espacio en el teléfono y reintenta.',
+  saveFailed:
+    'No se pudo guardar. Libera espacio en el teléfono e inténtalo de nuevo.',
   pieceCount_one: '{{count}} pieza',
   pieceCount_other: '{{count}} piezas',
   stepPosition: 'Paso {{position}} de {{total}}',

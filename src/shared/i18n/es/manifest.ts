@@ -1,14 +1,14 @@
 import type {manifest as english} from '../en/manifest';
 
 export const manifest: typeof english = {
-  findLabel: 'Escanear una etiqueta',
+  findLabel: 'Escanear etiqueta',
   progress_one: '{{completed}} de {{count}} parada completada',
   progress_other: '{{completed}} de {{count}} paradas completadas',
   delivered_one: '{{count}} entregada',
   delivered_other: '{{count}} entregadas',
-  offline: 'Sin conexión – se muestra el manifiesto guardado',
-  rejected_one: '{{count}} envío no fue aceptado.',
-  rejected_other: '{{count}} envíos no fueron aceptados.',
+  offline: 'Sin conexión – manifiesto guardado',
+  rejected_one: '{{count}} registro no fue aceptado.',
+  rejected_other: '{{count}} registros no fueron aceptados.',
   review: 'Revisar',
   filterLabel: 'Tipo de orden',
   all: 'Todo',
@@ -29,6 +29,6 @@ export const manifest: typeof english = {
   unavailable: {
     title: 'No se pudo cargar tu manifiesto',
     description:
-      'Aún no hay nada guardado en este teléfono. Busca un lugar con señal y reintenta.',
+      'Aún no hay nada guardado en este teléfono. Busca un lugar con señal e inténtalo de nuevo.',
   },
 };

@@ -18,7 +18,7 @@ export const packing: typeof english = {
   },
   unavailable: {
     title: 'No se pudieron cargar tus órdenes',
-    description: 'Ve a un lugar con señal y reintenta.',
+    description: 'Busca un lugar con señal e inténtalo de nuevo.',
   },
   status: {
     assigned: 'Asignada',

@@ -16,13 +16,14 @@ export const signIn: typeof english = {
     invalid_credentials: 'Credenciales no válidas',
     account_disabled: 'Cuenta desactivada',
     no_connection: 'Sin conexión',
-    throttled: 'Demasiados intentos. Espera unos minutos y reintenta.',
-    server_error: 'El servidor tiene un problema. Reintenta en un momento.',
+    throttled: 'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
+    server_error:
+      'El servidor tiene un problema. Inténtalo de nuevo en un momento.',
     storage_error:
-      'No se pudo guardar en este teléfono. Libera espacio y reintenta.',
+      'No se pudo guardar en este teléfono. Libera espacio e inténtalo de nuevo.',
   },
   sessionEnded:
-    'Tu sesión terminó. Inicia sesión de nuevo para enviar el trabajo guardado.',
+    'Tu sesión terminó. Inicia sesión de nuevo para subir el trabajo guardado.',
   showPassword: 'Mostrar contraseña',
   hidePassword: 'Ocultar contraseña',
   submit: 'Iniciar sesión',

@@ -15,7 +15,7 @@ export const workOrder: typeof english = {
   refusedCount_other: '{{count}}\u00a0rechazadas',
   removed: 'Despacho cambió la orden de trabajo',
   locationDenied:
-    'La ubicación está desactivada. Puedes seguir, pero las paradas se registran sin posición.',
+    'Ubicación desactivada. Puedes seguir, pero las paradas se registran sin ella.',
   allowLocation: 'Permitir ubicación',
   run: {
     start: 'Iniciar recorrido',
@@ -25,7 +25,7 @@ export const workOrder: typeof english = {
     ended: 'Fin',
     elapsed: 'Tiempo',
     planned: 'Previsto',
-    overPlan: 'Excedido',
+    overPlan: 'Exceso',
   },
   endRun: {
     title: '¿Terminar el recorrido?',
@@ -39,6 +39,8 @@ export const workOrder: typeof english = {
     completed: 'Paradas completadas',
     completedValue: '{{completed}} de {{total}}',
     delivered: 'Entregadas',
+    partial: 'Parciales',
+    refused: 'Rechazadas',
     keepRunning: 'Seguir',
   },
   nextStop: {
@@ -69,12 +71,12 @@ export const workOrder: typeof english = {
     notConfigured:
       'Esta versión de la app no tiene mapa. La lista de paradas sigue funcionando.',
     noCoordinates:
-      'Estas paradas no tienen posición. La lista de paradas sigue funcionando.',
+      'Estas paradas no tienen ubicación. La lista de paradas sigue funcionando.',
     failed: 'No se pudo cargar el mapa. La lista de paradas sigue funcionando.',
     incomplete: 'No se pudieron cargar partes del mapa.',
     otherStops_one: '{{count}} parada más aquí',
     otherStops_other: '{{count}} paradas más aquí',
-    unplotted_one: '{{count}} parada no tiene posición en el mapa.',
-    unplotted_other: '{{count}} paradas no tienen posición en el mapa.',
+    unplotted_one: '{{count}} parada no aparece en el mapa.',
+    unplotted_other: '{{count}} paradas no aparecen en el mapa.',
   },
 };
