@@ -17,7 +17,7 @@ export type ScannerResult =
 
 /** The state of the simulated phone. It survives a page reload. */
 export interface PreviewSettings {
-  /** Read when the page loads, as are `languageTag` and `fontScale`. */
+  /** Read when the page loads. */
   serverUrl: string;
   languageTag: string;
   fontScale: number;

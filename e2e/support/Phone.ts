@@ -39,7 +39,7 @@ export class Phone {
     return this.page.getByRole('tab', {name});
   }
 
-  /** `serverUrl`, `languageTag` and `fontScale` take effect at the next `launch`. */
+  /** `serverUrl` takes effect at the next `launch`. */
   updateSettings(changes: Partial<PreviewSettings>) {
     return this.page.evaluate(
       value => window.preview.updateSettings(value),

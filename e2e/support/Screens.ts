@@ -1,6 +1,12 @@
 import {expect, type Page} from '@playwright/test';
 import type {PlannedStop} from '../../dev/seed/plan';
 
+// prettier-ignore
+const SIGNATURE_POINTS = ([
+  [40, 290], [62, 215], [92, 190], [72, 262], [60, 300], [104, 238], [122, 240], [116, 290],
+  [152, 244], [160, 286], [196, 206], [194, 290], [232, 250], [248, 276], [300, 250],
+] as const).map(([x, y]) => ({x, y}));
+
 /** Drives the screens on which a stop or packing order is worked. */
 export class Screens {
   constructor(private readonly page: Page) {}
@@ -68,14 +74,11 @@ export class Screens {
       .fill(signerName);
     const pad = this.page.getByLabel('Signature pad');
     const {mouse} = this.page;
-    await pad.hover({position: {x: 40, y: 120}});
+    await pad.hover({position: SIGNATURE_POINTS[0]});
+    const origin = (await pad.boundingBox()) ?? {x: 0, y: 0};
     await mouse.down();
-    for (const position of [
-      {x: 90, y: 60},
-      {x: 150, y: 140},
-      {x: 240, y: 80},
-    ]) {
-      await pad.hover({position});
+    for (const {x, y} of SIGNATURE_POINTS) {
+      await mouse.move(origin.x + x, origin.y + y);
     }
     await mouse.up();
   }

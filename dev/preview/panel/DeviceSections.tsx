@@ -8,10 +8,6 @@ const PERMISSION_OPTIONS = {
   Ask: 'requestable',
   Denied: 'blocked',
 } as const;
-const STARTUP_SETTINGS: (keyof PreviewSettings)[] = [
-  'fontScale',
-  'languageTag',
-];
 
 function describeCall(call: ExternalAppCall): string {
   switch (call.type) {
@@ -43,18 +39,12 @@ export function DeviceSections({
     name: Name,
     options: Record<string, PreviewSettings[Name]>,
   ) {
-    function changeSetting(value: PreviewSettings[Name]) {
-      phoneWindow.preview.updateSettings({[name]: value});
-      if (STARTUP_SETTINGS.includes(name)) {
-        phoneWindow.location.reload();
-      }
-    }
     return (
       <Choice
         label={label}
         value={state.settings[name]}
         options={options}
-        onChange={changeSetting}
+        onChange={value => phoneWindow.preview.updateSettings({[name]: value})}
       />
     );
   }

@@ -1,4 +1,6 @@
 import {Appearance} from 'react-native';
+import {updatePreferences} from '@/shared/preferences';
+import {createFakeDevice} from '../../fakes/fakeDevice';
 import {PREVIEW_READY_EVENT} from '../controls';
 import type {PreviewPlatform} from './createPreviewPlatform';
 import {clearPersistentStorage} from './persistentStorage';
@@ -24,6 +26,11 @@ function applySettings(platform: PreviewPlatform) {
   watchSetting('colorScheme', scheme =>
     Appearance.setColorScheme(scheme ?? 'auto'),
   );
+  watchSetting('languageTag', languageTag => {
+    Object.assign(platform.device, createFakeDevice(languageTag));
+    // Any preference update makes the app read the device's language again.
+    updatePreferences({});
+  });
   watchSetting('safeAreaInsets', ({top, bottom}) => {
     document.body.style.setProperty('--inset-top', `${top}px`);
     document.body.style.setProperty('--inset-bottom', `${bottom}px`);

@@ -1,4 +1,5 @@
 import {Dimensions, type TextProps} from 'react-native';
+import {getSettings, watchSetting} from './previewStore';
 
 const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] span, input, textarea';
 
@@ -44,18 +45,26 @@ function scaleAllText(fontScale: number) {
 }
 
 /** Scales text as the system text size does, and reports it through `Dimensions`. */
-export function emulateFontScale(fontScale: number) {
-  if (fontScale === 1) {
-    return;
-  }
-  const reportFontScale = () => {
-    Dimensions.get('window').fontScale = fontScale;
-  };
-  reportFontScale();
-  Dimensions.addEventListener('change', reportFontScale);
-  new MutationObserver(() => scaleAllText(fontScale)).observe(document.body, {
-    subtree: true,
-    childList: true,
-    attributeFilter: ['class'],
+export function emulateFontScale() {
+  const observer = new MutationObserver(() =>
+    scaleAllText(getSettings().fontScale),
+  );
+  Dimensions.addEventListener('change', () => {
+    Dimensions.get('window').fontScale = getSettings().fontScale;
+  });
+  watchSetting('fontScale', fontScale => {
+    // A resize event makes react-native-web publish new dimensions.
+    visualViewport?.dispatchEvent(new Event('resize'));
+    if (fontScale === 1) {
+      observer.disconnect();
+      document.documentElement.removeAttribute('data-font-scaled');
+      return;
+    }
+    scaleAllText(fontScale);
+    observer.observe(document.body, {
+      subtree: true,
+      childList: true,
+      attributeFilter: ['class'],
+    });
   });
 }

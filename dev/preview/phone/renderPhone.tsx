@@ -5,10 +5,9 @@ import {connectControls} from './connectControls';
 import {createPreviewPlatform} from './createPreviewPlatform';
 import {emulateFontScale} from './emulateFontScale';
 import {followOpenWork} from './followOpenWork';
-import {getSettings} from './previewStore';
 
 export async function renderPhone(container: HTMLElement) {
-  emulateFontScale(getSettings().fontScale);
+  emulateFontScale();
   // A phone has its fonts before the first layout, and lists measure their rows once.
   const [platform] = await Promise.all([
     createPreviewPlatform(),
