@@ -4,6 +4,8 @@ import {test} from './support/sceneFixtures';
 
 const PRINTED_RECEIPT_QUERY = `SELECT 1 FROM piece_receipt JOIN stop_owner ON stop_id = source_id
   WHERE stop_owner.org_id = $1 AND pdf_path IS NOT NULL`;
+const BACKDATE_RUN_QUERY = `UPDATE work_order SET run_started_at = run_started_at - interval '21 minutes'
+  WHERE manifest_id IN (SELECT id FROM manifest WHERE driver_id = $1)`;
 
 test.beforeEach(async ({phone, driver, organization}) => {
   const {jokafor, amoreno} = buildDemoDay(new Date());
@@ -61,7 +63,8 @@ test('a pickup and its delivery', async ({
   await expect
     .poll(() => sql(PRINTED_RECEIPT_QUERY, [driver.organizationId]))
     .toHaveLength(1);
-  await captureScene('work-order', 'Next · Stop 2 · Delivery');
+  await sql(BACKDATE_RUN_QUERY, [driver.id]);
+  await captureScene('work-order', /^0:2\d$/);
   await screens.pressButtons('Show map');
   await captureScene('work-order-map', screens.getButton(/^Stop 5/));
   await screens.pressButtons('Show list', /1 · Corvid Supply/);

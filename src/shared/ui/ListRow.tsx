@@ -24,6 +24,8 @@ interface ListRowProps
   leading?: ReactNode;
   /** Moves below the text when the row is too narrow for both. */
   trailing?: ReactNode;
+  /** Spans the width below both the title and `trailing`. */
+  details?: ReactNode;
   hasChevron?: boolean;
   onPress?(): void;
 }
@@ -37,6 +39,7 @@ export function ListRow({
   subtitle,
   leading,
   trailing,
+  details,
   hasChevron,
   onPress,
   children,
@@ -62,6 +65,7 @@ export function ListRow({
           ) : null}
         </View>
         {trailing}
+        {details && <View style={styles.details}>{details}</View>}
       </View>
       {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
     </>
@@ -93,5 +97,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
+  details: {width: '100%', marginTop: -2},
   texts: {flexGrow: 1, flexShrink: 1},
 });

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {getStopTitle} from '@/entities/stop/model/getStopTitle';
 import {splitAddress} from '@/entities/stop/model/splitAddress';
 import {StopKindTile} from '@/entities/stop/ui/StopKindTile';
@@ -14,9 +14,9 @@ import {useWork} from '@/entities/work/model/WorkContext';
 import type {Stop} from '@/shared/api/types';
 import {joinDetails, useFormatter} from '@/shared/format';
 import {spacing} from '@/shared/theme';
-import {ListRow, Text} from '@/shared/ui';
+import {ListRow, SplitRow, Text} from '@/shared/ui';
 
-const MIN_WIDTH_FOR_STATUS_COLUMN = 375;
+const MIN_WIDTH_FOR_TITLE_BADGE = 360;
 
 /** Selects its own stop, so a change to one stop re-renders one row. */
 export const StopRow = memo(function StopRow({
@@ -39,37 +39,33 @@ function StopRowContent({stop, isNext}: {stop: Stop; isNext: boolean}) {
   const title = getStopTitle(stop);
   const timeText = stop.closed_at ? formatTime(stop.closed_at) : windowText;
   const {width, fontScale} = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_STATUS_COLUMN;
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TITLE_BADGE;
+
+  const badge = <StopStatusBadge status={isNext && stop.status === 'pending' ? 'next' : stop.status} />;
+  const street = title !== stop.address && <Detail>{splitAddress(stop.address).street}</Detail>;
 
   return (
     <ListRow
       leading={<StopKindTile stop={stop} />}
       title={joinDetails(String(stop.seq), title)}
       titleLineLimit={3}
-      subtitle={
-        title === stop.address ? null : splitAddress(stop.address).street
-      }
-      trailing={
-        <View style={isNarrow ? styles.statusRow : styles.statusColumn}>
-          <StopStatusBadge
-            status={isNext && stop.status === 'pending' ? 'next' : stop.status}
-          />
-          {timeText && (
-            <Text variant="detail" color="textSecondary">
-              {timeText}
-            </Text>
-          )}
-        </View>
-      }
-      onPress={() => navigation.navigate('StopFlow', {stopId: stop.id})}>
-      {holdLabel && (
-        <Text variant="detailStrong" color="warning">
-          {holdLabel}
-        </Text>
-      )}
-      {!isNext && <WindowWarning stop={stop} />}
-    </ListRow>
+      trailing={!isNarrow && badge}
+      details={<>
+        {holdLabel && <Text variant="detailStrong" color="warning">{holdLabel}</Text>}
+        {!isNext && <WindowWarning stop={stop} />}
+        {isNarrow && street}
+        <SplitRow style={isNarrow ? styles.badgeLine : styles.streetLine}>
+          {isNarrow ? badge : street}
+          {timeText && <Detail>{timeText}</Detail>}
+        </SplitRow>
+      </>}
+      onPress={() => navigation.navigate('StopFlow', {stopId: stop.id})}
+    />
   );
+}
+
+function Detail({children}: {children: string}) {
+  return <Text variant="detail" color="textSecondary">{children}</Text>;
 }
 
 function WindowWarning({stop}: {stop: Stop}) {
@@ -82,14 +78,4 @@ function WindowWarning({stop}: {stop: Stop}) {
   ) : null;
 }
 
-const styles = StyleSheet.create({
-  statusColumn: {alignItems: 'flex-end', gap: 2},
-  statusRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    width: '100%',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
-  },
-});
+const styles = StyleSheet.create({badgeLine: {marginTop: spacing.xs, columnGap: spacing.sm}, streetLine: {rowGap: 0}});
