@@ -73,6 +73,9 @@ test('a pickup and its delivery', async ({
   await captureScene('receipt-pdf', page.getByAltText('PDF page 1'));
   await screens.pressButtons('Back', 'Back', 'Back');
   await captureScene('manifest-in-progress', 'In progress');
+  await phone.getTab('Receipts').click();
+  await captureScene('receipts', '3 of 3');
+  await phone.getTab('Manifest').click();
 
   await screens.pressButtons('Scan a label');
   await captureScene('label-lookup-idle', 'Which stop is it for?');

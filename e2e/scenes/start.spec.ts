@@ -1,4 +1,5 @@
 import type {Route} from '@playwright/test';
+import {buildWorkOrder} from '../support';
 import {test} from './support/sceneFixtures';
 
 const MANIFEST_URL = '**/manifest?*';
@@ -43,6 +44,10 @@ test('tabs without work', async ({
   await captureScene('receipts-empty', 'No receipts today.');
   await screens.pressButtons('Open Manifest');
   await captureScene('manifest-empty', 'No work assigned today.');
+
+  await driver.assignPlan({workOrders: [buildWorkOrder({stops: []})]});
+  await screens.pressButtons(/WO-1001/);
+  await captureScene('work-order-empty', 'No stops yet');
 });
 
 test('start-up failure', async ({phone, captureScene}) => {

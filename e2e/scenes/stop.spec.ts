@@ -83,5 +83,5 @@ test('a refused delivery of one piece', async ({
   await captureScene('stop-refused', 'Open receipt');
   await screens.pressButtons('Back', 'Back');
   await phone.getTab('Receipts').click();
-  await captureScene('receipts', '1 returned');
+  await captureScene('receipts-refused', '1 returned');
 });

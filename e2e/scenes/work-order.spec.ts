@@ -74,6 +74,9 @@ test('a late run with exceptions', async ({
   await captureScene('work-order-end-run-sheet', 'End this run?');
   await page.getByRole('dialog').getByText('End run').click();
   await captureScene('work-order-ended', 'Resume run');
+  await phone.updateSettings({isDiskFull: true});
+  await screens.pressButtons('Resume run');
+  await captureToast('save-failed', /^Couldn't save that/);
 });
 
 test('a run of 150 stops', async ({
@@ -102,6 +105,12 @@ test('a run of 150 stops', async ({
   await captureScene('work-order-search-empty', 'No stops match');
   await screens.pressButtons('Close search');
 
+  await screens.pressButtons('Show map');
+  await captureScene(
+    'work-order-map-150-stops',
+    screens.getButton(/^Stop 150/),
+  );
+  await screens.pressButtons('Show list');
   await phone.updateSettings({mapState: 'failing'});
   await screens.pressButtons('Show map');
   await captureScene('work-order-map-failed', /^The map couldn't load/);

@@ -50,10 +50,10 @@ export function drawBillOfLading(pageNumber: number, pageCount: number) {
   );
 
   drawText('Received in good order, except as noted.', MARGIN, 1260);
-  drawRule(1500, MARGIN, 560);
-  drawText('Date', MARGIN, 1540, '24px');
-  drawRule(1500, 680);
-  drawText('Signature', 680, 1540, '24px');
+  drawRule(1550, MARGIN, 560);
+  drawText('Date', MARGIN, 1590, '24px');
+  drawRule(1550, 680);
+  drawText('Signature', 680, 1590, '24px');
   return canvas;
 }
 

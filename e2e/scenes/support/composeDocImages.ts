@@ -20,12 +20,7 @@ const SCENES_BY_IMAGE = {
     'signature-placement',
   ],
   'stop-steps': ['stop-arrive', 'stop-seats', 'stop-paperwork', 'stop-confirm'],
-  'other-screens': [
-    'label-lookup',
-    'packing-receive',
-    'settings-pending',
-    'uploads',
-  ],
+  'other-screens': ['label-lookup', 'packing-receive', 'receipts', 'settings'],
 };
 
 const readBase64 = (...pathSegments: string[]) =>

@@ -5,6 +5,7 @@ import {getStopTitle} from '@/entities/stop/model/getStopTitle';
 import {splitAddress} from '@/entities/stop/model/splitAddress';
 import {NavigateButton} from '@/entities/stop/ui/StopButtons';
 import {useArrive} from '@/entities/stop/ui/useArrive';
+import {useExternalApps} from '@/entities/stop/ui/useExternalApps';
 import {useHoldLabel} from '@/entities/stop/ui/useHoldLabel';
 import {
   useWindowCountdown,
@@ -21,6 +22,7 @@ import {
   Button,
   ButtonRow,
   Card,
+  IconButton,
   SectionLabel,
   SplitRow,
   Text,
@@ -50,6 +52,8 @@ function NextStopContent({stop, isRunning}: {stop: Stop; isRunning: boolean}) {
   const pieceCount = useWork(
     state => listPieces(state, stop.id).filter(piece => piece.expected).length,
   );
+  const {callPhoneNumber} = useExternalApps();
+  const phoneNumber = stop.contact_phone;
   const title = getStopTitle(stop);
   const openStop = () => navigation.navigate('StopFlow', {stopId: stop.id});
   const {arrive, startRunSheet} = useArrive(stop, openStop);
@@ -76,14 +80,24 @@ function NextStopContent({stop, isRunning}: {stop: Stop; isRunning: boolean}) {
           </SectionLabel>
           {windowText && <Text variant="detailStrong">{windowText}</Text>}
         </SplitRow>
-        <View>
-          <Text variant="heading">{title}</Text>
-          <Text color="textSecondary">
-            {joinDetails(
-              title !== stop.address && splitAddress(stop.address).street,
-              t('common:pieceCount', {count: pieceCount}),
-            )}
-          </Text>
+        <View style={styles.titleRow}>
+          <View style={styles.titles}>
+            <Text variant="heading">{title}</Text>
+            <Text color="textSecondary">
+              {joinDetails(
+                title !== stop.address && splitAddress(stop.address).street,
+                t('common:pieceCount', {count: pieceCount}),
+              )}
+            </Text>
+          </View>
+          {phoneNumber ? (
+            <IconButton
+              icon="phone"
+              label={t('stop:call')}
+              background="accentTint"
+              onPress={() => callPhoneNumber(phoneNumber)}
+            />
+          ) : null}
         </View>
         {stop.note ? (
           <Text variant="detailStrong" color="accent" numberOfLines={3}>
@@ -129,5 +143,7 @@ function WindowWarning({stop}: {stop: Stop}) {
 
 const styles = StyleSheet.create({
   texts: {gap: spacing.xs},
+  titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  titles: {flex: 1},
   button: {minHeight: touchTarget.primary, borderRadius: radii.card},
 });

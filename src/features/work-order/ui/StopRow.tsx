@@ -41,8 +41,14 @@ function StopRowContent({stop, isNext}: {stop: Stop; isNext: boolean}) {
   const {width, fontScale} = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_TITLE_BADGE;
 
-  const badge = <StopStatusBadge status={isNext && stop.status === 'pending' ? 'next' : stop.status} />;
-  const street = title !== stop.address && <Detail>{splitAddress(stop.address).street}</Detail>;
+  const badge = (
+    <StopStatusBadge
+      status={isNext && stop.status === 'pending' ? 'next' : stop.status}
+    />
+  );
+  const street = title !== stop.address && (
+    <Detail>{splitAddress(stop.address).street}</Detail>
+  );
 
   return (
     <ListRow
@@ -50,22 +56,32 @@ function StopRowContent({stop, isNext}: {stop: Stop; isNext: boolean}) {
       title={joinDetails(String(stop.seq), title)}
       titleLineLimit={3}
       trailing={!isNarrow && badge}
-      details={<>
-        {holdLabel && <Text variant="detailStrong" color="warning">{holdLabel}</Text>}
-        {!isNext && <WindowWarning stop={stop} />}
-        {isNarrow && street}
-        <SplitRow style={isNarrow ? styles.badgeLine : styles.streetLine}>
-          {isNarrow ? badge : street}
-          {timeText && <Detail>{timeText}</Detail>}
-        </SplitRow>
-      </>}
+      details={
+        <>
+          {holdLabel && (
+            <Text variant="detailStrong" color="warning">
+              {holdLabel}
+            </Text>
+          )}
+          {!isNext && <WindowWarning stop={stop} />}
+          {isNarrow && street}
+          <SplitRow style={isNarrow ? styles.badgeLine : styles.streetLine}>
+            {isNarrow ? badge : street}
+            {timeText && <Detail>{timeText}</Detail>}
+          </SplitRow>
+        </>
+      }
       onPress={() => navigation.navigate('StopFlow', {stopId: stop.id})}
     />
   );
 }
 
 function Detail({children}: {children: string}) {
-  return <Text variant="detail" color="textSecondary">{children}</Text>;
+  return (
+    <Text variant="detail" color="textSecondary">
+      {children}
+    </Text>
+  );
 }
 
 function WindowWarning({stop}: {stop: Stop}) {
@@ -78,4 +94,7 @@ function WindowWarning({stop}: {stop: Stop}) {
   ) : null;
 }
 
-const styles = StyleSheet.create({badgeLine: {marginTop: spacing.xs, columnGap: spacing.sm}, streetLine: {rowGap: 0}});
+const styles = StyleSheet.create({
+  badgeLine: {marginTop: spacing.xs, columnGap: spacing.sm},
+  streetLine: {rowGap: 0},
+});
