@@ -67,3 +67,17 @@ test('a stop can be closed with only the panel for hardware', async ({
     )
     .toEqual([{status: 'completed', arrival_lat: 43.03}]);
 });
+
+test('the text size reaches layouts that depend on it', async ({
+  page,
+  phone,
+  driver,
+}) => {
+  await phone.signIn(driver);
+  await phone.getTab('Settings').click();
+  await expect(page.getByText('AM', {exact: true})).toBeVisible();
+
+  await phone.updateSettings({fontScale: 2});
+
+  await expect(page.getByText('AM', {exact: true})).toBeHidden();
+});

@@ -210,6 +210,20 @@ test.describe('stops', () => {
     ]);
   });
 
+  test("Call dials the next stop's contact", async ({
+    page,
+    phone,
+    openWorkOrder,
+  }) => {
+    await openWorkOrder({stops: [buildDelivery({contact_phone: '555 0142'})]});
+
+    await getButton(page, 'Call').click();
+
+    expect(await phone.getExternalAppCalls()).toMatchObject([
+      {phoneNumber: '555 0142'},
+    ]);
+  });
+
   test('Arrive records the arrival and opens the Scan step', async ({
     page,
     openWorkOrder,

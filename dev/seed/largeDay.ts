@@ -11,7 +11,6 @@ import {
 
 const PIECES_PER_STOP = 3;
 const PICKUP_INTERVAL = 10;
-const GRID_COLUMN_COUNT = 40;
 const GRID_SPACING_DEGREES = 0.003;
 const SHIFT_MS = 9 * 60 * 60 * 1000;
 const WINDOW_MS = 2 * 60 * 60 * 1000;
@@ -19,6 +18,7 @@ const WINDOW_MS = 2 * 60 * 60 * 1000;
 /** Builds one route of `stopCount` stops. Every tenth is a pickup that holds the next stop. */
 export function buildLargeDay(stopCount: number, now = new Date()): DayPlan {
   const names = Object.values(CUSTOMERS).map(customer => customer.name);
+  const columnCount = Math.ceil(Math.sqrt(stopCount / 3));
   const stops: PlannedStop[] = [];
   for (let index = 0; index < stopCount; index++) {
     const seq = index + 1;
@@ -26,8 +26,8 @@ export function buildLargeDay(stopCount: number, now = new Date()): DayPlan {
     const columns = {
       name: `${names[index % names.length]} ${seq}`,
       address: `${100 + index * 2} Commerce Ave, Chicago, IL`,
-      lat: 41.8 + Math.floor(index / GRID_COLUMN_COUNT) * GRID_SPACING_DEGREES,
-      lng: -87.75 + (index % GRID_COLUMN_COUNT) * GRID_SPACING_DEGREES,
+      lat: 41.8 + Math.floor(index / columnCount) * GRID_SPACING_DEGREES,
+      lng: -87.75 + (index % columnCount) * GRID_SPACING_DEGREES,
       window_start: new Date(windowStartMs).toISOString(),
       window_end: new Date(windowStartMs + WINDOW_MS).toISOString(),
     };

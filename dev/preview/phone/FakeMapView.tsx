@@ -47,7 +47,7 @@ export function FakeMapView({
         <button
           key={marker.id}
           aria-label={marker.accessibilityLabel}
-          style={projectPoint(marker)}
+          style={{...projectPoint(marker), zIndex: Number(marker.isSelected)}}
           onClick={() => onMarkerPress(marker.id)}>
           {marker.content}
         </button>

@@ -53,7 +53,8 @@ export function emulateFontScale() {
     Dimensions.get('window').fontScale = getSettings().fontScale;
   });
   watchSetting('fontScale', fontScale => {
-    // A resize event makes react-native-web publish new dimensions.
+    // On a resize, react-native-web publishes new dimensions only if they differ from these.
+    Dimensions.get('window').fontScale = NaN;
     visualViewport?.dispatchEvent(new Event('resize'));
     if (fontScale === 1) {
       observer.disconnect();

@@ -85,6 +85,7 @@ body > div[style*='safe-area-inset-top'] {
 }
 
 .map {
+  isolation: isolate;
   --street: #fff;
   background:
     linear-gradient(var(--street) 3px, transparent 0) 0 0 / 56px 44px,

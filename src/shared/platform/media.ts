@@ -38,6 +38,8 @@ export interface ImageResizer {
 
 export interface MapMarker extends Coordinates {
   id: string;
+  /** A selected marker is drawn above the markers that it overlaps. */
+  isSelected: boolean;
   accessibilityLabel: string;
   /** The marker's view, drawn centered on its coordinates. */
   content: React.ReactElement;

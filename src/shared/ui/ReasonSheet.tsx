@@ -34,7 +34,7 @@ export function ReasonSheet({
     .filter(Boolean)
     .join(': ');
   const isValid = isValidReason(reason);
-  const errorKey =
+  const hintKey =
     countCodePoints(reason) > MAX_NOTE_LENGTH ? 'tooLong' : 'required';
 
   return (
@@ -62,14 +62,13 @@ export function ReasonSheet({
         onChangeText={setDetails}
         returnKeyType="done"
       />
-      {!isValid && (
-        <Text variant="detail" color="textSecondary">
-          {t(`reason.${errorKey}`, {
-            minimum: MIN_REASON_LENGTH,
-            maximum: MAX_NOTE_LENGTH,
-          })}
-        </Text>
-      )}
+      {/* The hint stays when the reason is valid, so that the chips do not move after a tap. */}
+      <Text variant="detail" color="textSecondary">
+        {t(`reason.${hintKey}`, {
+          minimum: MIN_REASON_LENGTH,
+          maximum: MAX_NOTE_LENGTH,
+        })}
+      </Text>
     </ConfirmSheet>
   );
 }

@@ -38,7 +38,8 @@ export const DocumentCard = memo(function DocumentCard({
             <Text variant="bodyStrong">{t(`kind.${document.kind}`)}</Text>
             <Text variant="detail" color="textSecondary">
               {joinDetails(
-                t('pageCount', {count: document.page_paths.length}),
+                document.page_paths.length > 0 &&
+                  t('pageCount', {count: document.page_paths.length}),
                 document.signer_name &&
                   t('signedBy', {name: document.signer_name}),
               )}

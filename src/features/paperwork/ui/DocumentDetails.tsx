@@ -44,6 +44,8 @@ export function DocumentDetails({document}: {document: PaperworkDoc}) {
   const [isRecapturing, setIsRecapturing] = useState(false);
   const [removedPageId, setRemovedPageId] = useState<string | null>(null);
   const isLastPage = document.page_paths.length === 1;
+  // A failed upload can leave a document without pages.
+  const hasPages = document.page_paths.length > 0;
 
   function openCapture(screen: 'Signature' | 'PhotoCapture') {
     setIsRecapturing(false);
@@ -76,9 +78,10 @@ export function DocumentDetails({document}: {document: PaperworkDoc}) {
       footer={
         <>
           <CaptureBanner isCapturing={isCapturing} problem={problem} />
-          {document.stamped ? (
+          {hasPages && document.stamped && (
             <PdfButton document={document} variant="primary" />
-          ) : (
+          )}
+          {hasPages && !document.stamped && (
             <Button
               icon="draw"
               label={t('addSignature')}
@@ -86,7 +89,7 @@ export function DocumentDetails({document}: {document: PaperworkDoc}) {
             />
           )}
           <Button
-            variant="text"
+            variant={hasPages ? 'text' : 'primary'}
             label={t('document.recapture')}
             onPress={() => setIsRecapturing(true)}
           />

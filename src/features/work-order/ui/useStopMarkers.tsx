@@ -30,8 +30,10 @@ export function useStopMarkers(
       groups.map((group): MapMarker => {
         const stop = getDisplayedStop(group, selectedStopId);
         const otherCount = group.stops.length - 1;
+        const isSelected = stop.id === selectedStopId;
         return {
           id: group.id,
+          isSelected,
           lat: group.lat,
           lng: group.lng,
           accessibilityLabel: joinDetails(
@@ -46,7 +48,7 @@ export function useStopMarkers(
             <StopMarker
               stop={stop}
               otherCount={otherCount}
-              isSelected={stop.id === selectedStopId}
+              isSelected={isSelected}
             />
           ),
         };

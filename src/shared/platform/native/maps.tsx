@@ -64,6 +64,7 @@ function StopMap({
         <MarkerView
           key={marker.id}
           coordinate={[marker.lng, marker.lat]}
+          isSelected={marker.isSelected}
           allowOverlap>
           <Pressable
             accessibilityRole="button"
