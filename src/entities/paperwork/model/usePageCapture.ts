@@ -30,10 +30,14 @@ export function usePageCapture(
     const result = await importPages({...storage, imageResizer}, sourceUris);
     const {pageIds} = result;
     setProblem(sourceUris.length === 0 ? 'cancelled' : result.problem);
-    return (
-      pageIds.length > 0 &&
-      (await commit(addPages({target, source, pageIds, replacedId}))) !== null
-    );
+    // An incomplete recapture is added beside the earlier pages instead of replacing them.
+    const pages = {
+      target,
+      source,
+      pageIds,
+      replacedId: result.problem === null ? replacedId : null,
+    };
+    return pageIds.length > 0 && (await commit(addPages(pages))) !== null;
   }
 
   const scanDocument = () =>
