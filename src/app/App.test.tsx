@@ -61,3 +61,16 @@ it('offers a retry after a render error', async () => {
 
   expect(screen.getByText('Recovered')).toBeTruthy();
 });
+
+it('offers a new sign-in when the stored session cannot be read', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const platform = await createPlatform();
+  await platform.secureStorage.writeSecret('not JSON');
+  await render(<App createPlatform={async () => platform} />);
+
+  await fireEvent.press(
+    await screen.findByRole('button', {name: 'Sign in again'}),
+  );
+
+  expect(await screen.findByRole('button', {name: 'Sign in'})).toBeTruthy();
+});

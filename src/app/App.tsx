@@ -36,13 +36,19 @@ export function App({createPlatform}: AppProps) {
 }
 
 function AppContent({createPlatform}: AppProps) {
-  const {startup, retryStartup} = useStartup(createPlatform);
+  const {startup, retryStartup, signInAgain} = useStartup(createPlatform);
 
   if (startup.status === 'starting') {
     return <LaunchScreen />;
   }
   if (startup.status === 'failed') {
-    return <FailureScreen titleKey="startupTitle" onRetry={retryStartup} />;
+    return (
+      <FailureScreen
+        titleKey="startupTitle"
+        onRetry={retryStartup}
+        onSignInAgain={signInAgain}
+      />
+    );
   }
   // The boundary is below the services, so a render error interrupts neither sync nor tracking.
   return (

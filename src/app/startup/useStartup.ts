@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import {SessionUnreadableError} from '@/entities/session/model/storedSession';
 import {followLanguagePreference} from '@/shared/i18n';
 import type {Platform} from '@/shared/platform';
 import {loadPreferences} from '@/shared/preferences';
@@ -12,7 +13,9 @@ interface Runtime {
 }
 
 type Startup =
-  {status: 'starting'} | {status: 'failed'} | ({status: 'ready'} & Runtime);
+  | {status: 'starting'}
+  | {status: 'failed'; error: unknown}
+  | ({status: 'ready'} & Runtime);
 
 // Android remounts the root view in a live process when it recreates the activity.
 // A second runtime would run a second sync worker on the same database.
@@ -41,10 +44,17 @@ export function useStartup(createPlatform: CreatePlatform) {
       error => {
         console.error('Start-up failed', error);
         runtimes.delete(createPlatform);
-        setStartup({status: 'failed'});
+        setStartup({status: 'failed', error});
       },
     );
   }, [createPlatform, isStarting]);
 
-  return {startup, retryStartup: () => setStartup({status: 'starting'})};
+  const retryStartup = () => setStartup({status: 'starting'});
+  const error = startup.status === 'failed' && startup.error;
+  const signInAgain =
+    error instanceof SessionUnreadableError
+      ? () => error.discardSession().then(retryStartup, retryStartup)
+      : undefined;
+
+  return {startup, retryStartup, signInAgain};
 }

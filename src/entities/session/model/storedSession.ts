@@ -8,11 +8,25 @@ export interface StoredSession {
   tokens: TokenPair;
 }
 
+/** The keychain failed. That is no sign-out, but a driver whose key is lost for good can choose `discardSession`. */
+export class SessionUnreadableError extends Error {
+  constructor(
+    cause: unknown,
+    readonly discardSession: () => Promise<void>,
+  ) {
+    super(`The stored session cannot be read: ${cause}`);
+  }
+}
+
 export async function readStoredSession(
   secureStorage: SecureStorage,
 ): Promise<StoredSession | null> {
-  const secret = await secureStorage.readSecret();
-  return secret === null ? null : JSON.parse(secret);
+  try {
+    const secret = await secureStorage.readSecret();
+    return secret === null ? null : JSON.parse(secret);
+  } catch (error) {
+    throw new SessionUnreadableError(error, () => secureStorage.deleteSecret());
+  }
 }
 
 export function writeStoredSession(

@@ -25,6 +25,7 @@ export const common = {
   },
   failure: {
     startupTitle: "Runsheet couldn't start",
+    signInAgain: 'Sign in again',
     crashTitle: 'Something went wrong',
     description:
       'Your saved work is still on this phone. If this keeps happening, check that the phone has free space and tell your dispatcher.',

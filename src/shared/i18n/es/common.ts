@@ -28,6 +28,7 @@ export const common: typeof english = {
   },
   failure: {
     startupTitle: 'Runsheet no pudo iniciar',
+    signInAgain: 'Volver a iniciar sesión',
     crashTitle: 'Algo salió mal',
     description:
       'Tu trabajo guardado sigue en este teléfono. Si vuelve a pasar, revisa que haya espacio libre y avisa a despacho.',
