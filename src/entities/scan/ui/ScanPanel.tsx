@@ -5,13 +5,13 @@ import {useTranslation} from '@/shared/i18n';
 import {usePlatform} from '@/shared/platform/PlatformContext';
 import {useCameraPermission} from '@/shared/platform/useCameraPermission';
 import {Banner} from '@/shared/ui';
-import {createReadFilter} from '../model/createReadFilter';
 import {
   findCodeError,
   type CodeError,
   type ScanInput,
 } from '../model/scanEvent';
 import {CodeField} from './CodeField';
+import {useReadFilter} from './useReadFilter';
 import type {SequencedScanFeedback} from './useScanFeedback';
 import {Viewfinder} from './Viewfinder';
 
@@ -32,10 +32,10 @@ interface ScanPanelProps {
 
 export function ScanPanel({feedback, isPaused, onScan}: ScanPanelProps) {
   const {t} = useTranslation(['scan', 'common']);
-  const {clock, haptics, permissions} = usePlatform();
+  const {haptics, permissions} = usePlatform();
   const permission = useCameraPermission();
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
-  const [isNewRead] = useState(createReadFilter);
+  const isNewRead = useReadFilter(isKeyboardVisible);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const [codeError, setCodeError] = useState<CodeError | null>(null);
   const isCameraAvailable = permission !== 'denied' && !hasCameraFailed;
@@ -55,7 +55,7 @@ export function ScanPanel({feedback, isPaused, onScan}: ScanPanelProps) {
   }
 
   function handleCameraRead(rawCode: string) {
-    if (isNewRead(rawCode, clock.getTime().getTime()) && !isPaused) {
+    if (isNewRead(rawCode) && !isPaused) {
       submitInput({rawCode, method: 'camera'});
     }
   }
