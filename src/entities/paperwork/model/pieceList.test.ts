@@ -43,6 +43,7 @@ test('each piece is listed with its scan state', async () => {
       id: 'c',
       barcode: 'C',
       expected: false,
+      scanned_at: TEST_TIME,
       description: '',
       extra_note: 'Added',
     }),

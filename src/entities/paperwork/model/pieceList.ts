@@ -1,3 +1,4 @@
+import {countPieces, isReportable} from '@/entities/piece/model/pieceCounts';
 import {listPackingLines, listPieces} from '@/entities/work/model/selectors';
 import type {WorkState} from '@/entities/work/model/workState';
 import {MAX_DOCUMENT_PAGES} from '@/shared/api/limits';
@@ -27,21 +28,14 @@ function createStopTable(
   stopId: string,
   t: Translate,
 ): Table {
-  const pieces = listPieces(state, stopId);
-  const expectedPieces = pieces.filter(piece => piece.expected);
-  const scannedCount = expectedPieces.filter(piece => piece.scanned_at).length;
+  const pieces = listPieces(state, stopId).filter(isReportable);
+  const counts = countPieces(pieces);
   return {
     totals: [
-      {label: t('count.expected'), value: `${expectedPieces.length}`},
-      {label: t('count.scanned'), value: `${scannedCount}`},
-      {
-        label: t('pieceList.notScanned'),
-        value: `${expectedPieces.length - scannedCount}`,
-      },
-      {
-        label: t('lineStatus.extra'),
-        value: `${pieces.length - expectedPieces.length}`,
-      },
+      {label: t('count.expected'), value: `${counts.expectedCount}`},
+      {label: t('count.scanned'), value: `${counts.scannedCount}`},
+      {label: t('pieceList.notScanned'), value: `${counts.missingCount}`},
+      {label: t('lineStatus.extra'), value: `${counts.extraCount}`},
     ],
     columns: [
       {title: t('column.code'), widthFraction: 0.32},

@@ -12,6 +12,11 @@ export function isScanned(piece: Piece): boolean {
   return piece.scanned_at !== null;
 }
 
+/** Dispatch may list a piece that it does not expect. It is an extra, and is printed, only once it is scanned. */
+export function isReportable(piece: Piece): boolean {
+  return piece.expected || isScanned(piece);
+}
+
 export function countPieces(pieces: readonly Piece[]): PieceCounts {
   const expectedPieces = pieces.filter(piece => piece.expected);
   const scannedCount = expectedPieces.filter(isScanned).length;
@@ -19,6 +24,6 @@ export function countPieces(pieces: readonly Piece[]): PieceCounts {
     expectedCount: expectedPieces.length,
     scannedCount,
     missingCount: expectedPieces.length - scannedCount,
-    extraCount: pieces.length - expectedPieces.length,
+    extraCount: pieces.filter(isScanned).length - scannedCount,
   };
 }

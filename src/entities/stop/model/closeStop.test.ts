@@ -126,3 +126,16 @@ test('a refusal stores the trimmed reason and keeps the scans', () => {
   expect(state.stops.get('stop').refusal_reason).toBe('Damaged');
   expect(state.pieces.get('piece').scanned_at).toBe(TEST_TIME);
 });
+
+test('a piece that is neither expected nor scanned is not on the receipt', () => {
+  const arrivedState = buildArrivedState({
+    pieces: [{...extraPiece, scanned_at: null}],
+  });
+
+  const {state} = runAction(
+    arrivedState,
+    closeStop('stop', {status: 'completed'}),
+  );
+
+  expect(findReceipt(state, 'stop').lines).toEqual([]);
+});

@@ -1,4 +1,8 @@
-import {countPieces, isScanned} from '@/entities/piece/model/pieceCounts';
+import {
+  countPieces,
+  isReportable,
+  isScanned,
+} from '@/entities/piece/model/pieceCounts';
 import {
   listStopPieces,
   type StopPiece,
@@ -27,7 +31,9 @@ export function buildStopReceipt(
   stop: Stop,
   isRefused: boolean,
 ): Omit<ReceiptInsert, 'id'> {
-  const stopPieces = listStopPieces(state, stop);
+  const stopPieces = listStopPieces(state, stop).filter(({piece}) =>
+    isReportable(piece),
+  );
   const counts = countPieces(stopPieces.map(({piece}) => piece));
   const getStatus = isRefused ? getRefusedStatus : getAcceptedStatus;
   return {
