@@ -5,6 +5,7 @@ export * from './Card';
 export * from './Chip';
 export * from './ConfirmSheet';
 export * from './ContinueButton';
+export * from './DoubleTapGuard';
 export * from './EmptyState';
 export * from './Header';
 export * from './Icon';

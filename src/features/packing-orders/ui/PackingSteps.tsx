@@ -1,12 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useKeyboardState} from 'react-native-keyboard-controller';
+import {usePositionWatch} from '@/entities/location/model/LocationContext';
 import {PaperworkPanel} from '@/entities/paperwork/ui/PaperworkPanel';
 import type {PackingOrder} from '@/shared/api/types';
 import {joinDetails} from '@/shared/format';
 import {useTranslation} from '@/shared/i18n';
 import {
   Button,
+  DoubleTapGuard,
   ContinueButton,
   Header,
   ReasonSheet,
@@ -29,6 +31,7 @@ export function PackingSteps({order}: {order: PackingOrder}) {
   const [isShortPackOpen, setIsShortPackOpen] = useState(false);
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const phase = step === 'receive' ? 'receive' : 'pack';
+  usePositionWatch();
 
   const header = (
     <Header
@@ -56,10 +59,12 @@ export function PackingSteps({order}: {order: PackingOrder}) {
         key={step}
         header={header}
         footer={
-          <Button
-            label={t('confirm.action')}
-            onPress={flow.confirmCompletion}
-          />
+          <DoubleTapGuard>
+            <Button
+              label={t('confirm.action')}
+              onPress={flow.confirmCompletion}
+            />
+          </DoubleTapGuard>
         }>
         <SummaryCard
           {...(shortPackReason

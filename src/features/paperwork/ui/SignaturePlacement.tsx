@@ -10,10 +10,9 @@ import type {SignatureBox} from '@/shared/api/types';
 import {useTranslation} from '@/shared/i18n';
 import type {Drawing} from '@/shared/pdf/drawing';
 import {createStyles, MAX_HEADER_FONT_SCALE, spacing} from '@/shared/theme';
-import {Header, Screen, Text} from '@/shared/ui';
+import {Button, DoubleTapGuard, Header, Screen, Text} from '@/shared/ui';
 import {PlacementCanvas} from './PlacementCanvas';
 import {PlacementControls} from './PlacementControls';
-import {StampButton} from './StampButton';
 
 interface SignaturePlacementProps {
   header: ReactNode;
@@ -78,10 +77,14 @@ export function SignaturePlacement({
             style={styles.warning}>
             {t('placement.warning')}
           </Text>
-          <StampButton
-            isStamping={isStamping}
-            onPress={() => onStamp(box.get())}
-          />
+          <DoubleTapGuard>
+            <Button
+              icon="stamper"
+              label={t('placement.stamp')}
+              isBusy={isStamping}
+              onPress={() => onStamp(box.get())}
+            />
+          </DoubleTapGuard>
         </>
       }>
       <View style={styles.content}>

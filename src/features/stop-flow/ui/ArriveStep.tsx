@@ -1,5 +1,4 @@
 import {View} from 'react-native';
-import {usePositionWatch} from '@/entities/location/model/LocationContext';
 import {splitAddress} from '@/entities/stop/model/splitAddress';
 import {
   CallButton,
@@ -32,7 +31,6 @@ export function ArriveStep({
       flow.openNextStep();
     }
   });
-  usePositionWatch();
 
   const mainButton =
     holdLabel && hasArrived ? (

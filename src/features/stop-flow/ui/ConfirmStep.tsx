@@ -2,7 +2,7 @@ import {splitAddress} from '@/entities/stop/model/splitAddress';
 import type {StopOutcome} from '@/entities/stop/model/closeStop';
 import {STOP_STATUS_APPEARANCE} from '@/entities/stop/ui/stopAppearance';
 import {useTranslation} from '@/shared/i18n';
-import {Button, Screen, SummaryCard, Text} from '@/shared/ui';
+import {Button, DoubleTapGuard, Screen, SummaryCard, Text} from '@/shared/ui';
 import type {StepProps} from './stepProps';
 import {StopFacts} from './StopFacts';
 
@@ -32,12 +32,14 @@ export function ConfirmStep({
     <Screen
       header={header}
       footer={
-        <Button
-          variant={isRefused ? 'danger' : 'primary'}
-          label={t('steps.confirm')}
-          isBusy={isClosing}
-          onPress={() => onConfirm(outcome)}
-        />
+        <DoubleTapGuard>
+          <Button
+            variant={isRefused ? 'danger' : 'primary'}
+            label={t('steps.confirm')}
+            isBusy={isClosing}
+            onPress={() => onConfirm(outcome)}
+          />
+        </DoubleTapGuard>
       }>
       <SummaryCard
         {...OUTCOME_APPEARANCE[outcome.status]}

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {usePositionWatch} from '@/entities/location/model/LocationContext';
 import type {StopOutcome} from '@/entities/stop/model/closeStop';
 import type {Stop} from '@/shared/api/types';
 import {useTranslation} from '@/shared/i18n';
@@ -35,6 +36,7 @@ export function StopSteps({stop, isClosing, onConfirm}: StopStepsProps) {
   const flow = useStopFlow(stop);
   const [isRefusalOpen, setIsRefusalOpen] = useState(false);
   const openRefusal = () => setIsRefusalOpen(true);
+  usePositionWatch();
 
   function markRefused(reason: string) {
     setIsRefusalOpen(false);

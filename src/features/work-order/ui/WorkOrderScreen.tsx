@@ -8,7 +8,13 @@ import {useTranslation} from '@/shared/i18n';
 import type {ScreenProps} from '@/shared/navigation/routes';
 import {useBackHandler} from '@/shared/navigation/useBackHandler';
 import {useRemovalNotice} from '@/shared/navigation/useRemovalNotice';
-import {Button, IconButton, Screen, TextField} from '@/shared/ui';
+import {
+  Button,
+  DoubleTapGuard,
+  IconButton,
+  Screen,
+  TextField,
+} from '@/shared/ui';
 import {EndRunSheet} from './EndRunSheet';
 import {RunStats} from './RunStats';
 import {StopList} from './StopList';
@@ -58,14 +64,18 @@ function WorkOrderContent({workOrder}: {workOrder: WorkOrder}) {
         />
       );
     }
-    const isPending = workOrder.status === 'pending';
-    return (
-      <Button
-        icon="play"
-        variant={isPending || hasOpenStops ? 'primary' : 'tonal'}
-        label={t(isPending ? 'run.start' : 'run.resume')}
-        onPress={() => startRun(workOrder.id)}
-      />
+    const onPress = () => startRun(workOrder.id);
+    return workOrder.status === 'pending' ? (
+      <Button icon="play" label={t('run.start')} onPress={onPress} />
+    ) : (
+      <DoubleTapGuard>
+        <Button
+          icon="play"
+          variant={hasOpenStops ? 'primary' : 'tonal'}
+          label={t('run.resume')}
+          onPress={onPress}
+        />
+      </DoubleTapGuard>
     );
   }
 
