@@ -44,6 +44,14 @@ export async function openFileRepository({
     return file;
   }
 
+  /** A full disk must not stop uploads. If the status is not stored, the next start repeats the upload, which is idempotent. */
+  async function recordUpload(file: StoredFile) {
+    const uploadedFile = {...file, status: 'uploaded' as const};
+    await recordFile(uploadedFile).catch(() =>
+      filesById.set(file.id, uploadedFile),
+    );
+  }
+
   async function createFile(
     mediaType: MediaType,
     writeContent: (path: string) => Promise<void>,
@@ -127,7 +135,7 @@ export async function openFileRepository({
         await recordFile({...file, status: 'refused'});
         return false;
       }
-      await recordFile({...file, status: 'uploaded'});
+      await recordUpload(file);
       return true;
     },
 

@@ -233,3 +233,15 @@ test('a long queue is sent in order, in batches of at most 500', async () => {
     .map(config => parseItems(config).map(item => item.payload.id));
   expect(batches).toEqual([stopIds.slice(0, 500), ['500']]);
 });
+
+test('the queue drains on a full disk', async () => {
+  const phone = await startStubbedPhone();
+  phone.server.network.setOnline(false);
+  await commitDocument(phone, [await savePage(phone)]);
+  phone.platform.database.setDiskFull(true);
+
+  phone.server.network.setOnline(true);
+  await phone.flushPromises();
+
+  expect(phone.countPending()).toBe(0);
+});

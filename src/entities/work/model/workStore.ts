@@ -152,10 +152,14 @@ export async function openWorkStore({
         return true;
       }),
 
+    /** A full disk must not stop the outbox. A result that is not stored is asked for again after a restart, and the server replays it. */
     updateEntries: (entries: readonly OutboxEntry[]) =>
-      runExclusive(state =>
-        persistTransition(recordEntryUpdates(state, entries)),
-      ),
+      runExclusive(state => {
+        const transition = recordEntryUpdates(state, entries);
+        return persistTransition(transition).catch(() =>
+          store.setState(transition.state),
+        );
+      }),
 
     retryRejectedEntries: (subjectId: string | undefined) =>
       runExclusive(state => persistTransition(recordRetry(state, subjectId))),
