@@ -4,7 +4,7 @@ import {hasRunInProgress} from '@/entities/work/model/selectors';
 import {useWork} from '@/entities/work/model/WorkContext';
 import {useTranslation} from '@/shared/i18n';
 import {Banner, ConfirmSheet, IconTile, ListRow} from '@/shared/ui';
-import {useUploadCounts} from '../model/useUploadCounts';
+import {useUploadCounts} from '@/entities/sync/model/useUploadCounts';
 
 function SignOutWarnings() {
   const {t} = useTranslation('settings', {keyPrefix: 'signOut'});

@@ -13,7 +13,7 @@ import {
   SectionLabel,
 } from '@/shared/ui';
 import {type QueueRow, useQueueRows} from '../model/useQueueRows';
-import {useUploadCounts} from '../model/useUploadCounts';
+import {useUploadCounts} from '@/entities/sync/model/useUploadCounts';
 import {QueueItemRow} from './QueueItemRow';
 import {SyncNowButton} from './SyncNowButton';
 

@@ -11,7 +11,7 @@ import {
   type StatusAppearance,
   Text,
 } from '@/shared/ui';
-import {useUploadCounts} from '../model/useUploadCounts';
+import {useUploadCounts} from '@/entities/sync/model/useUploadCounts';
 import {SyncNowButton} from './SyncNowButton';
 
 function getAppearance(

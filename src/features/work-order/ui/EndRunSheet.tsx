@@ -1,3 +1,4 @@
+import {useUploadCounts} from '@/entities/sync/model/useUploadCounts';
 import {endRun} from '@/entities/work-order/model/runActions';
 import {useRunTime} from '@/entities/work-order/model/useRunTime';
 import {useStopCounts} from '@/entities/work-order/model/useStopCounts';
@@ -17,6 +18,7 @@ export function EndRunSheet({workOrder, onClose}: EndRunSheetProps) {
   const {open, completed, total, delivered, partial, refused} = useStopCounts([
     workOrder.id,
   ]);
+  const {pendingCount} = useUploadCounts();
   const {elapsed, planned, isOverPlan} = useRunTime(workOrder);
 
   function confirmEndRun() {
@@ -36,6 +38,14 @@ export function EndRunSheet({workOrder, onClose}: EndRunSheetProps) {
       onClose={onClose}>
       {open > 0 && (
         <Banner tone="warning" message={t('endRun.openStops', {count: open})} />
+      )}
+      {/* Only a run keeps the app working in the background. */}
+      {pendingCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="cloud-upload-outline"
+          message={t('endRun.pendingUploads', {count: pendingCount})}
+        />
       )}
       <CardList>
         <ValueRow

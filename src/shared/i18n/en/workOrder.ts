@@ -32,6 +32,10 @@ export const workOrder = {
       '{{count}} stop is still open. It stays open, and you can resume the run.',
     openStops_other:
       '{{count}} stops are still open. They stay open, and you can resume the run.',
+    pendingUploads_one:
+      '{{count}} upload is pending. After the run, open Runsheet where you have a signal to send it.',
+    pendingUploads_other:
+      '{{count}} uploads are pending. After the run, open Runsheet where you have a signal to send them.',
     runTime: 'Run time',
     runTimeValue: '{{elapsed}} of {{planned}} planned',
     completed: 'Stops completed',

@@ -34,6 +34,10 @@ export const workOrder: typeof english = {
       'Queda {{count}} parada abierta. Seguirá abierta y podrás reanudar el recorrido.',
     openStops_other:
       'Quedan {{count}} paradas abiertas. Seguirán abiertas y podrás reanudar el recorrido.',
+    pendingUploads_one:
+      'Hay {{count}} envío pendiente. Después del recorrido, abre Runsheet donde tengas señal para enviarlo.',
+    pendingUploads_other:
+      'Hay {{count}} envíos pendientes. Después del recorrido, abre Runsheet donde tengas señal para enviarlos.',
     runTime: 'Duración',
     runTimeValue: '{{elapsed}} de {{planned}} previstas',
     completed: 'Paradas completadas',
