@@ -201,7 +201,7 @@ pub async fn list_piece_receipts(
     sqlx::query_as!(
         PieceReceipt,
         r#"SELECT id, source_type AS "source_type: _", source_id, pieces_expected, pieces_confirmed,
-                  lines AS "lines: _", pdf_path, file_name, created_at
+                  lines AS "lines: _", pdf_path, file_name, created_at, driver_id
            FROM piece_receipt
            WHERE source_type = 'stop' AND source_id = ANY ($1)
                OR source_type = 'packing_order' AND source_id = ANY ($2)

@@ -183,6 +183,9 @@ impl PaperworkDoc {
 #[derive(Serialize, ToSchema)]
 pub struct PieceReceipt {
     pub id: Uuid,
+    /// The author, who alone can attach the PDF. It differs from the owner after a reassignment.
+    #[schema(required)]
+    pub driver_id: Option<Uuid>,
     pub source_type: TargetType,
     pub source_id: Uuid,
     pub pieces_expected: i32,

@@ -37,9 +37,9 @@ export async function createServices(platform: Platform) {
       const {work, fileRepository} = core;
       const pdfWorker = startPdfWorker({platform, work, fileRepository});
       workersStore.setState({...core, pdfWorker}, true);
-      return async () => {
-        await pdfWorker.stop();
-        await core.stop();
+      return () => {
+        pdfWorker.stop();
+        return core.stop();
       };
     },
   );

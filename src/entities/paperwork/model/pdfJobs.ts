@@ -40,12 +40,36 @@ export function getPdfContentKey(state: WorkState, row: PdfRow): string {
   ]);
 }
 
+/** A receipt prints the signed-in driver's name, so only its author makes its PDF. */
+export function canCreatePdf(state: WorkState, row: PdfRow): boolean {
+  return (
+    row.pdf_path === null &&
+    (isReceipt(row)
+      ? row.driver_id === state.driver.id
+      : row.page_paths.length > 0)
+  );
+}
+
+function hasTarget(state: WorkState, row: PdfRow): boolean {
+  const targetId = getRowTargetId(row);
+  return state.stops.has(targetId) || state.packingOrders.has(targetId);
+}
+
+/** Lists the rows without a PDF whose stop or order is in `previous` and not in `next`. */
+export function listDepartedRows(
+  previous: WorkState,
+  next: WorkState,
+): PdfRow[] {
+  return [...previous.documents.values(), ...previous.receipts.values()].filter(
+    row => canCreatePdf(previous, row) && !hasTarget(next, row),
+  );
+}
+
 /** Lists the receipts, and the documents of closed stops and orders, that have no PDF. */
 export function listRowsWithoutPdf(state: WorkState): PdfRow[] {
   const documents = [...state.documents.values()].filter(
     document =>
-      document.pdf_path === null &&
-      document.page_paths.length > 0 &&
+      canCreatePdf(state, document) &&
       !isTargetOpen(state, getDocumentTargetId(document)),
   );
   const isCurrent = (document: PaperworkDoc) =>
@@ -53,7 +77,9 @@ export function listRowsWithoutPdf(state: WorkState): PdfRow[] {
   // A superseded document goes last, so that its replacement gets the unnumbered file name.
   return [
     ...documents.filter(isCurrent),
-    ...[...state.receipts.values()].filter(({pdf_path}) => pdf_path === null),
+    ...[...state.receipts.values()].filter(receipt =>
+      canCreatePdf(state, receipt),
+    ),
     ...documents.filter(document => !isCurrent(document)),
   ];
 }
@@ -75,30 +101,45 @@ function createFileName(state: WorkState, row: PdfRow): string {
   );
 }
 
-/** Does nothing when the row has a PDF, or has changed since `contentKey` was taken. It ends a draft. */
+function createPdfUpdate(state: WorkState, row: PdfRow, fileId: string) {
+  const payload = {
+    id: row.id,
+    pdf_path: fileId,
+    file_name: createFileName(state, row),
+  };
+  return {
+    table: isReceipt(row) ? 'piece_receipt' : 'paperwork_doc',
+    op: 'update',
+    payload,
+  } as const;
+}
+
+/**
+ * Attaches a PDF that was made from `sourceRow` in `sourceState`, and ends a draft. Does nothing when the
+ * row has a PDF or has changed since. A row whose stop or order has left the state still gets its PDF.
+ */
 export function attachPdf(
-  rowId: string,
-  contentKey: string,
+  sourceState: WorkState,
+  sourceRow: PdfRow,
   fileId: string,
 ): Action {
   return state => {
-    const row = findPdfRow(state, rowId);
-    if (row?.pdf_path !== null || getPdfContentKey(state, row) !== contentKey) {
+    if (!hasTarget(state, sourceRow)) {
+      return {operations: [createPdfUpdate(sourceState, sourceRow, fileId)]};
+    }
+    const row = findPdfRow(state, sourceRow.id);
+    if (
+      row?.pdf_path !== null ||
+      getPdfContentKey(state, row) !== getPdfContentKey(sourceState, sourceRow)
+    ) {
       return {operations: []};
     }
-    const payload = {
-      id: rowId,
-      pdf_path: fileId,
-      file_name: createFileName(state, row),
-    };
-    if (isReceipt(row)) {
-      return {operations: [{table: 'piece_receipt', op: 'update', payload}]};
-    }
+    const update = createPdfUpdate(state, row, fileId);
     return {
       operations: [
-        isDraft(row)
-          ? createDocumentInsert({...row, ...payload})
-          : {table: 'paperwork_doc', op: 'update', payload},
+        !isReceipt(row) && isDraft(row)
+          ? createDocumentInsert({...row, ...update.payload})
+          : update,
       ],
     };
   };

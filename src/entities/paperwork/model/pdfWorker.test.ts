@@ -8,6 +8,7 @@ import {
   buildDocument,
   buildPackingOrder,
   buildReceiptInsert,
+  buildSnapshot,
   buildStop,
   TEST_TIME,
 } from '../../../../dev/testing/builders';
@@ -56,6 +57,7 @@ test('closing a stop gives its documents and receipt named PDFs', async () => {
 test('a packing receipt from the snapshot is converted at the start', async () => {
   const receipt = {
     ...buildReceiptInsert(),
+    driver_id: 'driver',
     source_type: 'packing_order',
     source_id: 'packing-order',
     pdf_path: null,
@@ -215,7 +217,68 @@ test('a stopped worker attaches nothing', async () => {
   const conversion = phone.worker.convertNow((await phone.scanDocument()).id);
 
   await waitForProgress(phone);
-  await Promise.all([phone.worker.stop(), conversion]);
+  phone.worker.stop();
+  await conversion;
 
   expect(phone.getLatestDocument().pdf_path).toBeNull();
+});
+
+test("another driver's receipt is not converted", async () => {
+  const receipt = {
+    ...buildReceiptInsert(),
+    driver_id: 'other',
+    source_type: 'stop',
+    source_id: 'stop',
+    pdf_path: null,
+    file_name: null,
+    created_at: TEST_TIME,
+  };
+  const phone = await startPaperworkPhone({
+    stops: [buildStop({status: 'completed'})],
+    piece_receipts: [receipt],
+  });
+
+  expect(getPendingCount(phone)).toBe(0);
+});
+
+test('a signed document gets its PDF after dispatch removes the stop', async () => {
+  const phone = await startPaperworkPhone();
+  await phone.scanDocument();
+  const {id} = await phone.signDocument('Receiver');
+  phone.server.network.setOnline(false);
+
+  await phone
+    .getCore()
+    .work.storeSnapshot(buildSnapshot({revision: 9, stops: []}));
+  await phone.waitForConversions();
+
+  expect(phone.getState().entries.at(-1).item).toMatchObject({
+    op: 'update',
+    payload: {id, file_name: 'WO-1-1-pod.pdf'},
+  });
+});
+
+test('Retry makes a PDF again whose file went missing', async () => {
+  const phone = await startPaperworkPhone();
+  await phone.closeStop(REFUSED);
+  await phone.waitForConversions();
+  await phone.flushPromises();
+  const {work} = phone.getCore();
+  const update = phone.getState().entries.at(-1);
+  await work.updateEntries([
+    {
+      ...update,
+      status: 'rejected',
+      acknowledgedRevision: null,
+      lastError: 'file_missing',
+    },
+  ]);
+
+  await work.retryRejectedEntries('stop');
+  await phone.worker.retryNow();
+
+  expect(findReceipt(phone.getWork(), 'stop').pdf_path).toEqual(
+    expect.not.stringContaining(update.item.payload.pdf_path),
+  );
+  expect(findReceipt(phone.getWork(), 'stop').pdf_path).not.toBeNull();
 });

@@ -2,6 +2,8 @@ import pLimit from 'p-limit';
 import {shallow} from 'zustand/vanilla/shallow';
 import {createStore} from 'zustand/vanilla';
 import type {FileRepository} from '@/entities/file/model/fileRepository';
+import {isRejected} from '@/entities/outbox/model/outboxEntry';
+import type {WorkState} from '@/entities/work/model/workState';
 import type {WorkStore} from '@/entities/work/model/workStore';
 import {ApiError} from '@/shared/api/errors';
 import {createRetryLoop} from '@/shared/lib/retryLoop';
@@ -10,8 +12,10 @@ import type {CorePlatform, Unsubscribe} from '@/shared/platform';
 import {createRowPdf} from './createRowPdf';
 import {
   attachPdf,
+  canCreatePdf,
   findPdfRow,
   getPdfContentKey,
+  listDepartedRows,
   listRowsWithoutPdf,
 } from './pdfJobs';
 
@@ -50,15 +54,23 @@ export function startPdfWorker({
   }));
   const runSerially = pLimit(1);
   const retryLoop = createRetryLoop(platform.clock, convertPendingRows);
-  // Converting this content again would loop: it was attached once, or its pages are gone.
-  const settledContentKeys = new Set<string>();
+  // By row id, the content whose conversion would loop: it was attached once, or its pages are gone.
+  const settledContentKeys = new Map<string, string>();
+  // By row id, the last state that held a row whose stop or order dispatch took away before it had a PDF.
+  const departedStates = new Map<string, WorkState>();
   let cancelStart: Unsubscribe | null = null;
   let isStopped = false;
 
+  function settleRow(rowId: string, contentKey: string) {
+    settledContentKeys.set(rowId, contentKey);
+    departedStates.delete(rowId);
+    updatePendingRows();
+  }
+
   async function convertRow(rowId: string): Promise<void> {
-    const state = work.store.getState().work;
+    const state = departedStates.get(rowId) ?? work.store.getState().work;
     const row = findPdfRow(state, rowId);
-    if (isStopped || row?.pdf_path !== null) {
+    if (isStopped || !row || !canCreatePdf(state, row)) {
       return;
     }
     const contentKey = getPdfContentKey(state, row);
@@ -77,17 +89,14 @@ export function startPdfWorker({
         return;
       }
       const fileId = await fileRepository.saveBytes(bytes, 'application/pdf');
-      const {operations} = await work.commit(
-        attachPdf(rowId, contentKey, fileId),
-      );
+      const {operations} = await work.commit(attachPdf(state, row, fileId));
       if (operations.length === 0) {
         return await convertRow(rowId);
       }
-      settledContentKeys.add(contentKey);
+      settleRow(rowId, contentKey);
     } catch (error) {
       if (isFileMissingError(error)) {
-        settledContentKeys.add(contentKey);
-        updatePendingRows();
+        settleRow(rowId, contentKey);
       }
       throw error;
     } finally {
@@ -113,17 +122,19 @@ export function startPdfWorker({
   function updatePendingRows() {
     const {work: state, entries} = work.store.getState();
     const rejectedRowIds = new Set(
-      entries
-        .filter(entry => entry.status === 'rejected')
-        .map(entry => entry.item.payload.id),
+      entries.filter(isRejected).map(entry => entry.item.payload.id),
     );
-    const pendingRowIds = listRowsWithoutPdf(state)
-      .filter(
-        row =>
-          !rejectedRowIds.has(row.id) &&
-          !settledContentKeys.has(getPdfContentKey(state, row)),
-      )
-      .map(row => row.id);
+    // A rejection holds its row back by itself, until Retry.
+    rejectedRowIds.forEach(id => settledContentKeys.delete(id));
+    const currentRows = listRowsWithoutPdf(state).filter(
+      row =>
+        !rejectedRowIds.has(row.id) &&
+        settledContentKeys.get(row.id) !== getPdfContentKey(state, row),
+    );
+    const pendingRowIds = [
+      ...departedStates.keys(),
+      ...currentRows.map(row => row.id),
+    ];
     const previousRowIds = store.getState().pendingRowIds;
     if (shallow(pendingRowIds, previousRowIds)) {
       return;
@@ -141,6 +152,13 @@ export function startPdfWorker({
       next.documents !== previous.documents ||
       next.receipts !== previous.receipts
     ) {
+      // A row that dispatch gives back is converted from the current state again.
+      [...departedStates.keys()]
+        .filter(id => findPdfRow(next, id))
+        .forEach(id => departedStates.delete(id));
+      listDepartedRows(previous, next).forEach(row =>
+        departedStates.set(row.id, previous),
+      );
       updatePendingRows();
     }
   });
@@ -151,14 +169,16 @@ export function startPdfWorker({
     /** Converts one document or receipt after the running conversion, and rejects when that fails. */
     convertNow,
     /** Attempts every pending conversion without waiting for a backoff. It never rejects. */
-    retryNow: retryLoop.runNow,
-    /** Resolves when the worker has stopped writing. An unfinished conversion is pending at the next start. */
-    async stop() {
+    retryNow() {
+      updatePendingRows();
+      return retryLoop.runNow();
+    },
+    /** An unfinished conversion is discarded, and pending again at the next start. */
+    stop() {
       isStopped = true;
       unsubscribe();
       cancelStart?.();
       retryLoop.stop();
-      await runSerially(() => undefined);
     },
   };
 }

@@ -129,9 +129,14 @@ function invalidateDocuments(state: MutableWorkState, stopId: string) {
 
 function insertReceipt(
   state: MutableWorkState,
-  receipt: Omit<PieceReceipt, 'pdf_path' | 'file_name'>,
+  receipt: Omit<PieceReceipt, 'driver_id' | 'pdf_path' | 'file_name'>,
 ) {
-  state.receipts.set(receipt.id, {...receipt, pdf_path: null, file_name: null});
+  state.receipts.set(receipt.id, {
+    ...receipt,
+    driver_id: state.driver.id,
+    pdf_path: null,
+    file_name: null,
+  });
   addToIndex(state.receiptIdsBySource, receipt.source_id, receipt.id);
 }
 

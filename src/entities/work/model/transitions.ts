@@ -210,6 +210,11 @@ export function recordEntryUpdates(
   };
 }
 
+/** Sending it again cannot succeed. Without its entry, the PDF is made again. */
+function isMissingPdf({item, lastError}: OutboxEntry): boolean {
+  return item.op === 'update' && lastError === 'file_missing';
+}
+
 /** Enqueues one subject's rejected entries again. They get new ids, because the server replays the result of a known id. */
 export function recordRetry(
   state: WorkStoreState,
@@ -218,13 +223,15 @@ export function recordRetry(
   const isRetried = (entry: OutboxEntry) =>
     entry.status === 'rejected' && entry.subject?.id === subjectId;
   const rejectedEntries = state.entries.filter(isRetried);
-  const newEntries = rejectedEntries.map((entry): OutboxEntry => ({
-    ...entry,
-    item: {...entry.item, id: createUuid()},
-    status: 'pending',
-    attempts: 0,
-    lastError: null,
-  }));
+  const newEntries = rejectedEntries
+    .filter(entry => !isMissingPdf(entry))
+    .map((entry): OutboxEntry => ({
+      ...entry,
+      item: {...entry.item, id: createUuid()},
+      status: 'pending',
+      attempts: 0,
+      lastError: null,
+    }));
   return {
     state: rebuildState(state, {
       entries: [

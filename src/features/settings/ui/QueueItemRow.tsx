@@ -1,5 +1,6 @@
 import type {TFunction} from 'i18next';
 import type {OutboxSubject} from '@/entities/outbox/model/outboxEntry';
+import {usePdfWorker} from '@/entities/paperwork/model/PdfWorkerContext';
 import {useWorkStore} from '@/entities/work/model/WorkContext';
 import {joinDetails, useFormatter} from '@/shared/format';
 import {useTranslation} from '@/shared/i18n';
@@ -22,12 +23,15 @@ function formatSubject(
 function RetryButton({subjectId}: {subjectId: string | undefined}) {
   const {t} = useTranslation(['sync', 'common']);
   const workStore = useWorkStore();
+  const pdfWorker = usePdfWorker();
   const showToast = useToast();
 
   function retryEntries() {
     workStore
       .retryRejectedEntries(subjectId)
-      .catch(() => showToast(t('common:saveFailed'), 'danger'));
+      .then(pdfWorker.retryNow, () =>
+        showToast(t('common:saveFailed'), 'danger'),
+      );
   }
 
   return <Button variant="tonal" label={t('retry')} onPress={retryEntries} />;
