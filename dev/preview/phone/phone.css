@@ -13,6 +13,12 @@ body,
   scrollbar-width: none;
 }
 
+/* A covered screen keeps its layout on a phone. Without one, a list measures empty rows and mounts them all. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A phone draws no focus ring around a text field. */
 input,
 textarea {
