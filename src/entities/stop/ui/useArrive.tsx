@@ -21,13 +21,15 @@ export function useArrive(stop: Stop, onArrived: () => void) {
 
   async function recordArrival() {
     setIsSheetOpen(false);
-    if (!(await commit(arriveAtStop(stop.id)))) {
-      return;
-    }
-    if (warningDistance) {
-      showToast(t('arrive.arrivedFar', {distance: warningDistance}), 'warning');
-    }
-    onArrived();
+    await commit(arriveAtStop(stop.id), () => {
+      if (warningDistance) {
+        showToast(
+          t('arrive.arrivedFar', {distance: warningDistance}),
+          'warning',
+        );
+      }
+      onArrived();
+    });
   }
 
   async function startRunAndArrive() {

@@ -3,7 +3,7 @@ import {formatLocalDate, useFormatter} from '@/shared/format';
 import {useTranslation} from '@/shared/i18n';
 import {useClockValue} from '@/shared/lib/useClockValue';
 import {useToday} from '@/shared/lib/useToday';
-import {getWindowTiming} from '../model/windowTiming';
+import {getWindowTiming, type WindowTiming} from '../model/windowTiming';
 
 /** "9:30–10:30 AM", preceded by the day unless the window touches today. Null without a window. */
 export function useWindowText({
@@ -44,13 +44,12 @@ const WARNING_TONES = {
   missed: 'danger',
 } as const;
 
-/** Re-renders the caller once a minute while a deadline remains. */
-export function useWindowCountdown(stop: Stop): WindowCountdown | null {
+function useCountdown(
+  getTiming: (now: Date) => WindowTiming | null,
+): WindowCountdown | null {
   const {t} = useTranslation('stop');
-  const phase = useClockValue(now => getWindowTiming(stop, now)?.phase ?? null);
-  const totalMinutes = useClockValue(
-    now => getWindowTiming(stop, now)?.minutes ?? 0,
-  );
+  const phase = useClockValue(now => getTiming(now)?.phase ?? null);
+  const totalMinutes = useClockValue(now => getTiming(now)?.minutes ?? 0);
   if (phase === null) {
     return null;
   }
@@ -63,4 +62,17 @@ export function useWindowCountdown(stop: Stop): WindowCountdown | null {
     message: t(`window.${phase}`, {duration}),
     warningTone: WARNING_TONES[phase],
   };
+}
+
+/** Re-renders the caller once a minute while a deadline remains. */
+export function useWindowCountdown(stop: Stop): WindowCountdown | null {
+  return useCountdown(now => getWindowTiming(stop, now));
+}
+
+/** Null, and causes no render, until the window is closing or was missed. */
+export function useWindowWarning(stop: Stop): WindowCountdown | null {
+  return useCountdown(now => {
+    const timing = getWindowTiming(stop, now);
+    return timing && WARNING_TONES[timing.phase] ? timing : null;
+  });
 }

@@ -13,11 +13,25 @@ function listRows<Row>(
   rows: ReadonlyMap<string, Row>,
   ids: readonly string[] = [],
 ): Row[] {
-  return ids.flatMap(id => rows.get(id) ?? []);
+  return ids.map(id => rows.get(id)).filter(row => row !== undefined);
 }
 
-export function listStops(state: WorkState, workOrderId: string): Stop[] {
-  return listRows(state.stops, state.stopIdsByWorkOrder.get(workOrderId));
+// Every mounted screen lists the stops after every change, and most changes leave them as they are.
+// `stopIdsByWorkOrder` is derived from `stops`, so that table alone is the key.
+const stopListsByTable = new WeakMap<WorkState['stops'], Map<string, Stop[]>>();
+
+/** Returns the same array until a stop changes. */
+export function listStops(
+  state: WorkState,
+  workOrderId: string,
+): readonly Stop[] {
+  const stopLists =
+    stopListsByTable.get(state.stops) ?? new Map<string, Stop[]>();
+  const stops =
+    stopLists.get(workOrderId) ??
+    listRows(state.stops, state.stopIdsByWorkOrder.get(workOrderId));
+  stopListsByTable.set(state.stops, stopLists.set(workOrderId, stops));
+  return stops;
 }
 
 export function listPieces(state: WorkState, stopId: string): Piece[] {

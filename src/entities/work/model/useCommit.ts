@@ -13,9 +13,10 @@ export function useCommit() {
   return useCallback(
     async <Result extends ActionResult>(
       action: Action<Result>,
+      onStored?: (result: Result) => void,
     ): Promise<Result | null> => {
       try {
-        return await workStore.commit(action);
+        return await workStore.commit(action, onStored);
       } catch (error) {
         console.warn('An action was not committed', error);
         showToast(t('saveFailed'), 'danger');

@@ -33,6 +33,32 @@ test('an action that SQLite refuses is not displayed', async () => {
   expect(phone.getState().work.stops.get('stop')?.status).toBe('pending');
 });
 
+test('onStored runs before a microtask that the store change queued', async () => {
+  const {work} = (await startOfflinePhone()).getCore();
+  const calls = [];
+  const unsubscribe = work.store.subscribe(() =>
+    queueMicrotask(() => calls.push('render')),
+  );
+  await work.commit(
+    () => ({operations: [buildArrival()]}),
+    () => calls.push(work.store.getState().work.stops.get('stop')?.status),
+  );
+  unsubscribe();
+  expect(calls).toEqual(['arrived', 'render']);
+});
+
+test('onStored does not run for an action that SQLite refuses', async () => {
+  const phone = await startOfflinePhone();
+  phone.platform.database.setDiskFull(true);
+  const onStored = jest.fn();
+  await expect(
+    phone
+      .getCore()
+      .work.commit(() => ({operations: [buildArrival()]}), onStored),
+  ).rejects.toThrow('disk is full');
+  expect(onStored).not.toHaveBeenCalled();
+});
+
 test('the second of two concurrent actions sees the first', async () => {
   const {work} = (await startOfflinePhone()).getCore();
   const [, second] = await Promise.all([

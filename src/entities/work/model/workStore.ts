@@ -74,11 +74,15 @@ export async function openWorkStore({
     return runSerially(() => task(store.getState()));
   }
 
-  async function persistTransition({state, statements}: Transition) {
+  async function persistTransition(
+    {state, statements}: Transition,
+    onStored?: () => void,
+  ) {
     if (statements.length > 0) {
       await database.executeTransaction(statements);
       store.setState(state);
     }
+    onStored?.();
   }
 
   function persistServerState(
@@ -99,9 +103,14 @@ export async function openWorkStore({
   return {
     store,
 
-    /** Resolves once the result of `action` is durable and displayed. After a rejection nothing has changed. */
+    /**
+     * Resolves once the result of `action` is durable and displayed. After a rejection nothing has changed.
+     * React renders the state that `onStored` sets together with the result; after an `await` it takes a second render.
+     * `onStored` must not throw.
+     */
     commit<Result extends ActionResult>(
       action: Action<Result>,
+      onStored?: (result: Result) => void,
     ): Promise<Result> {
       const position = getRecentPosition();
       const context = {
@@ -111,7 +120,9 @@ export async function openWorkStore({
       };
       return runExclusive(async state => {
         const result = action(state.work, context);
-        await persistTransition(recordAction(state, result, context.time));
+        await persistTransition(recordAction(state, result, context.time), () =>
+          onStored?.(result),
+        );
         return result;
       });
     },

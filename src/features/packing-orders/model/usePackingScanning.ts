@@ -32,19 +32,21 @@ export function usePackingScanning(
       : t(`scan.duplicate.${phase}`, {code});
   }
 
-  async function submitScan(input: ScanInput) {
-    const result = await commit(scanPackingUnit(packingOrderId, phase, input));
-    const scan = result?.scan;
-    if (scan) {
-      const code =
-        scan.result === 'unknown' ? scan.code : normalizeBarcode(scan.line.sku);
-      setFeedbackPhase(phase);
-      showFeedback({
-        result: scan.result,
-        code,
-        message: describeScan(scan, code),
-      });
-    }
+  function submitScan(input: ScanInput) {
+    return commit(scanPackingUnit(packingOrderId, phase, input), ({scan}) => {
+      if (scan) {
+        const code =
+          scan.result === 'unknown'
+            ? scan.code
+            : normalizeBarcode(scan.line.sku);
+        setFeedbackPhase(phase);
+        showFeedback({
+          result: scan.result,
+          code,
+          message: describeScan(scan, code),
+        });
+      }
+    });
   }
 
   return {feedback: feedbackPhase === phase ? feedback : null, submitScan};

@@ -44,14 +44,15 @@ export function usePieceScanning(stopId: string, onLastPiece: () => void) {
     };
   }
 
-  async function submitScan(input: ScanInput) {
-    const scan = (await commit(scanPiece(stopId, input)))?.scan;
-    if (scan) {
-      showFeedback(describeScan(scan));
-    }
-    if (scan?.result === 'accepted' && scan.isLastPiece) {
-      onLastPiece();
-    }
+  function submitScan(input: ScanInput) {
+    return commit(scanPiece(stopId, input), ({scan}) => {
+      if (scan) {
+        showFeedback(describeScan(scan));
+      }
+      if (scan?.result === 'accepted' && scan.isLastPiece) {
+        onLastPiece();
+      }
+    });
   }
 
   async function confirmExtra(code: string, note: string) {

@@ -1,9 +1,10 @@
-import {useMemo, useRef, useState} from 'react';
+import {useCallback, useRef, useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import type {StopOutcome} from '@/entities/stop/model/closeStop';
 import {useWork, useWorkStore} from '@/entities/work/model/WorkContext';
 import type {Stop} from '@/shared/api/types';
 import {useTranslation} from '@/shared/i18n';
+import {useDeepEqual} from '@/shared/lib/useDeepEqual';
 import {useBackHandler} from '@/shared/navigation/useBackHandler';
 import {
   getAdjacentStep,
@@ -20,8 +21,7 @@ export type StopFlow = ReturnType<typeof useStopFlow>;
 export function useStopFlow(stop: Stop) {
   const {t} = useTranslation('stopFlow');
   const {store} = useWorkStore();
-  const work = useWork(state => state);
-  const progress = useMemo(() => getStopProgress(work, stop), [work, stop]);
+  const progress = useWork(useDeepEqual(state => getStopProgress(state, stop)));
   const [requestedStep, setRequestedStep] = useState(() =>
     getResumeStep(progress),
   );
@@ -39,12 +39,12 @@ export function useStopFlow(stop: Stop) {
     isStepBefore(lastAllowedStep, candidate) ? lastAllowedStep : candidate;
   const step = clampStep(requestedStep);
 
-  function openStep(nextStep: Step) {
+  const openStep = useCallback((nextStep: Step) => {
     setRequestedStep(nextStep);
     setFurthestStep(previous =>
       isStepBefore(previous, nextStep) ? nextStep : previous,
     );
-  }
+  }, []);
 
   function advanceAfterLastScan() {
     if (stop.kind === 'delivery' && !hasAutoAdvancedRef.current) {

@@ -1,10 +1,9 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {usePositionWatch} from '@/entities/location/model/LocationContext';
 import type {StopOutcome} from '@/entities/stop/model/closeStop';
 import type {Stop} from '@/shared/api/types';
 import {useTranslation} from '@/shared/i18n';
-import {IconButton, ReasonSheet, StepIndicator} from '@/shared/ui';
-import {STEPS, type Step} from '../model/steps';
+import {ReasonSheet} from '@/shared/ui';
 import {useStopFlow} from '../model/useStopFlow';
 import {ArriveStep} from './ArriveStep';
 import {ConfirmStep} from './ConfirmStep';
@@ -12,7 +11,7 @@ import {OutcomeStep} from './OutcomeStep';
 import {PaperworkStep} from './PaperworkStep';
 import {ScanStep} from './ScanStep';
 import {SeatsStep} from './SeatsStep';
-import {StopHeader} from './StopHeader';
+import {StepHeader} from './StepHeader';
 
 const REFUSAL_PRESETS = [
   'damaged',
@@ -21,9 +20,6 @@ const REFUSAL_PRESETS = [
   'noAccess',
   'wrongAddress',
 ] as const;
-
-// Arrive and Outcome offer the refusal in their content.
-const STEPS_WITH_HEADER_REFUSAL: Step[] = ['scan', 'seats', 'paperwork'];
 
 interface StopStepsProps {
   stop: Stop;
@@ -35,7 +31,7 @@ export function StopSteps({stop, isClosing, onConfirm}: StopStepsProps) {
   const {t} = useTranslation('stopFlow');
   const flow = useStopFlow(stop);
   const [isRefusalOpen, setIsRefusalOpen] = useState(false);
-  const openRefusal = () => setIsRefusalOpen(true);
+  const openRefusal = useCallback(() => setIsRefusalOpen(true), []);
   usePositionWatch();
 
   function markRefused(reason: string) {
@@ -45,25 +41,13 @@ export function StopSteps({stop, isClosing, onConfirm}: StopStepsProps) {
   }
 
   const header = (
-    <StopHeader
+    <StepHeader
       stop={stop}
-      actions={
-        STEPS_WITH_HEADER_REFUSAL.includes(flow.step) && (
-          <IconButton
-            icon="alert-octagon-outline"
-            label={t('refusal.open')}
-            color="onHeader"
-            onPress={openRefusal}
-          />
-        )
-      }>
-      <StepIndicator
-        labels={STEPS.map(step => t(`steps.${step}`))}
-        currentIndex={STEPS.indexOf(flow.step)}
-        reachedIndex={STEPS.indexOf(flow.reachedStep)}
-        onSelect={index => flow.openStep(STEPS[index] ?? flow.step)}
-      />
-    </StopHeader>
+      step={flow.step}
+      reachedStep={flow.reachedStep}
+      onSelectStep={flow.openStep}
+      onRefuse={openRefusal}
+    />
   );
 
   function renderStep() {

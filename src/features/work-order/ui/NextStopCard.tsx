@@ -8,7 +8,7 @@ import {useArrive} from '@/entities/stop/ui/useArrive';
 import {useExternalApps} from '@/entities/stop/ui/useExternalApps';
 import {useHoldLabel} from '@/entities/stop/ui/useHoldLabel';
 import {
-  useWindowCountdown,
+  useWindowWarning,
   useWindowText,
 } from '@/entities/stop/ui/useWindowText';
 import {listPieces} from '@/entities/work/model/selectors';
@@ -130,7 +130,7 @@ function NextStopContent({stop, isRunning}: {stop: Stop; isRunning: boolean}) {
 }
 
 function WindowWarning({stop}: {stop: Stop}) {
-  const countdown = useWindowCountdown(stop);
+  const countdown = useWindowWarning(stop);
 
   return countdown?.warningTone ? (
     <Banner

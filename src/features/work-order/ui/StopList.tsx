@@ -1,12 +1,12 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useShallow} from 'zustand/react/shallow';
 import {LocationDeniedBanner} from '@/entities/work-order/ui/LocationDeniedBanner';
 import {isStopClosed, listStops} from '@/entities/work/model/selectors';
 import {useWork} from '@/entities/work/model/WorkContext';
 import type {WorkOrder} from '@/shared/api/types';
 import {useTranslation} from '@/shared/i18n';
+import {useDeepEqual} from '@/shared/lib/useDeepEqual';
 import {spacing} from '@/shared/theme';
 import {
   Banner,
@@ -43,7 +43,7 @@ export function StopList({workOrder, query}: StopListProps) {
       : countCollapsibleStops(listStops(state, workOrder.id)),
   );
   const stopIds = useWork(
-    useShallow(state =>
+    useDeepEqual(state =>
       (isSearching
         ? searchStops(state, workOrder.id, query)
         : listStops(state, workOrder.id)

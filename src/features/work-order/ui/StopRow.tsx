@@ -7,7 +7,7 @@ import {StopKindTile} from '@/entities/stop/ui/StopKindTile';
 import {StopStatusBadge} from '@/entities/stop/ui/StopStatusBadge';
 import {useHoldLabel} from '@/entities/stop/ui/useHoldLabel';
 import {
-  useWindowCountdown,
+  useWindowWarning,
   useWindowText,
 } from '@/entities/stop/ui/useWindowText';
 import {useWork} from '@/entities/work/model/WorkContext';
@@ -85,7 +85,7 @@ function Detail({children}: {children: string}) {
 }
 
 function WindowWarning({stop}: {stop: Stop}) {
-  const countdown = useWindowCountdown(stop);
+  const countdown = useWindowWarning(stop);
 
   return countdown?.warningTone ? (
     <Text variant="detailStrong" color={countdown.warningTone}>

@@ -1,5 +1,4 @@
 import {useMemo, useState} from 'react';
-import {useShallow} from 'zustand/react/shallow';
 import {getStopTitle} from '@/entities/stop/model/getStopTitle';
 import {listStops} from '@/entities/work/model/selectors';
 import {useWork} from '@/entities/work/model/WorkContext';
@@ -19,7 +18,7 @@ export function useStopMarkers(
   initialStopId: string | undefined,
 ) {
   const {t} = useTranslation(['stop', 'workOrder']);
-  const stops = useWork(useShallow(state => listStops(state, workOrderId)));
+  const stops = useWork(state => listStops(state, workOrderId));
   const groups = useMemo(() => groupStopsByPosition(stops), [stops]);
   const [pressedStopId, setPressedStopId] = useState<string>();
   const selectedStopId =
