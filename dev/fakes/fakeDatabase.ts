@@ -5,6 +5,7 @@ import type {Database, SqlValue} from '@/shared/platform';
 export interface FakeDatabase extends Database {
   /** While full, every transaction rolls back with SQLite's SQLITE_FULL message. */
   setDiskFull(isFull: boolean): void;
+  exportBytes(): Promise<Uint8Array>;
 }
 
 interface FakeDatabaseOptions {
@@ -60,5 +61,6 @@ export async function createFakeDatabase({
     setDiskFull(isFull) {
       isDiskFull = isFull;
     },
+    exportBytes: () => enqueueCall(() => connection.export()),
   };
 }

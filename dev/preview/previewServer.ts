@@ -1,5 +1,6 @@
 import type {AddressInfo} from 'node:net';
 import {resolve} from 'node:path';
+import type {InlineConfig} from 'vite';
 
 const configFile = resolve(__dirname, 'vite.config.mts');
 
@@ -18,9 +19,9 @@ export async function startPreviewDevServer(port: number) {
 }
 
 /** Builds the preview for production, and serves it on a free port. */
-export async function startBuiltPreview() {
+export async function startBuiltPreview(overrides: InlineConfig = {}) {
   const {build, preview} = await import('vite');
-  await build({configFile, logLevel: 'error'});
-  const server = await preview({configFile, preview: {port: 0}});
+  await build({...overrides, configFile, logLevel: 'error'});
+  const server = await preview({...overrides, configFile, preview: {port: 0}});
   return {url: getUrl(server.httpServer), stop: () => server.close()};
 }

@@ -2,8 +2,10 @@ import axios from 'axios';
 import type {Platform} from '@/shared/platform';
 import {openWebSocket} from '@/shared/platform/openWebSocket';
 import {systemClock} from '@/shared/platform/systemClock';
+import type {FakeDatabase} from '../../fakes/fakeDatabase';
 import {createFakeDevice, createFakeHaptics} from '../../fakes/fakeDevice';
 import {createFakeExternalApps} from '../../fakes/fakeExternalApps';
+import type {FakeFileStorage} from '../../fakes/fakeFileStorage';
 import {
   createFakeSecureStorage,
   createFakeSettingsStorage,
@@ -16,14 +18,16 @@ import {fakeCamera} from './fakeCamera';
 import {fakeDocumentScanner, fakeImageResizer} from './fakeImages';
 import {FakeMapView} from './FakeMapView';
 import {fakePdf} from './fakePdf';
-import {openPersistentStorage} from './persistentStorage';
 import {getSettings} from './previewStore';
 
-export type PreviewPlatform = Awaited<ReturnType<typeof createPreviewPlatform>>;
+export type PreviewPlatform = ReturnType<typeof createPreviewPlatform>;
 
-export async function createPreviewPlatform() {
+export function createPreviewPlatform(storage: {
+  database: FakeDatabase;
+  files: FakeFileStorage;
+}) {
   return {
-    ...(await openPersistentStorage()),
+    ...storage,
     serverUrl: getSettings().serverUrl,
     clock: systemClock,
     secureStorage: createFakeSecureStorage(localStorage),

@@ -5,12 +5,13 @@ import {connectControls} from './connectControls';
 import {createPreviewPlatform} from './createPreviewPlatform';
 import {emulateFontScale} from './emulateFontScale';
 import {followOpenWork} from './followOpenWork';
+import {openPersistentStorage} from './persistentStorage';
 
 export async function renderPhone(container: HTMLElement) {
   emulateFontScale();
   // A phone has its fonts before the first layout, and lists measure their rows once.
   const [platform] = await Promise.all([
-    createPreviewPlatform(),
+    openPersistentStorage().then(createPreviewPlatform),
     ...Array.from(document.fonts, font => font.load()),
   ]);
   connectControls(platform);
