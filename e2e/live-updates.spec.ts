@@ -5,63 +5,55 @@ import {
   buildWorkOrder,
   expect,
   test,
+  type PlannedStop,
 } from './support';
 
-const buildStops = () =>
-  [
-    buildDelivery({name: 'First Clinic'}),
-    buildDelivery({name: 'Second Market'}),
-  ] as const;
-
 test.describe('with the work order open', () => {
-  let stops: ReturnType<typeof buildStops>;
+  let firstStop: PlannedStop;
+  let secondStop: PlannedStop;
 
-  test.beforeEach(async ({page, phone, driver}) => {
-    stops = buildStops();
-    await driver.assignPlan({
-      workOrders: [buildWorkOrder({stops: [...stops]})],
-    });
-    await phone.signIn(driver);
-    await page.getByText('WO-1001').click();
+  test.beforeEach(async ({page, openWorkOrder}) => {
+    firstStop = buildDelivery({name: 'First Clinic'});
+    secondStop = buildDelivery({name: 'Second Market'});
+    await openWorkOrder({stops: [firstStop, secondStop]});
     await expect(page.getByText('2 · Second Market')).toBeVisible();
   });
 
   test('an added stop appears', async ({page, sql}) => {
     await sql(
       "INSERT INTO stop (work_order_id, seq, kind, name, address) SELECT work_order_id, 3, 'pickup', 'Third Depot', '1 Dock Rd' FROM stop WHERE id = $1",
-      [stops[0].id],
+      [firstStop.id],
     );
     await expect(page.getByText('3 · Third Depot')).toBeVisible();
   });
 
   test('an edit appears', async ({page, sql}) => {
     await sql("UPDATE stop SET name = 'Renamed Market' WHERE id = $1", [
-      stops[1].id,
+      secondStop.id,
     ]);
     await expect(page.getByText('2 · Renamed Market')).toBeVisible();
   });
 
   test('a reordering appears', async ({page, sql}) => {
     await sql('UPDATE stop SET seq = 3 - seq WHERE id = ANY($1)', [
-      stops.map(stop => stop.id),
+      [firstStop.id, secondStop.id],
     ]);
     await expect(page.getByText('1 · Second Market')).toBeVisible();
   });
 
   test('a removed stop disappears', async ({page, sql}) => {
     await sql('UPDATE stop SET removed_at = now() WHERE id = $1', [
-      stops[1].id,
+      secondStop.id,
     ]);
     await expect(page.getByText('Second Market')).toBeHidden();
   });
 
   test('a reassigned stop disappears', async ({page, organization, sql}) => {
     const otherWorkOrder = buildWorkOrder();
-    await (
-      await organization.addDriver()
-    ).assignPlan({workOrders: [otherWorkOrder]});
+    const otherDriver = await organization.addDriver();
+    await otherDriver.assignPlan({workOrders: [otherWorkOrder]});
     await sql('UPDATE stop SET work_order_id = $2 WHERE id = $1', [
-      stops[1].id,
+      secondStop.id,
       otherWorkOrder.id,
     ]);
     await expect(page.getByText('Second Market')).toBeHidden();
@@ -98,22 +90,16 @@ test('a new packing order appears', async ({page, phone, driver}) => {
 
 test("another driver's pickup releases a held delivery", async ({
   page,
-  phone,
-  driver,
+  openWorkOrder,
   organization,
   sql,
 }) => {
   const pickup = buildPickup();
-  await (
-    await organization.addDriver()
-  ).assignPlan({
+  const otherDriver = await organization.addDriver();
+  await otherDriver.assignPlan({
     workOrders: [buildWorkOrder({number: 'WO-2002', stops: [pickup]})],
   });
-  await driver.assignPlan({
-    workOrders: [buildWorkOrder({stops: [buildDelivery({pickup})]})],
-  });
-  await phone.signIn(driver);
-  await page.getByText('WO-1001').click();
+  await openWorkOrder({stops: [buildDelivery({pickup})]});
   const holdLabels = page.getByText('Waiting for pickup #1 on WO-2002');
   await expect(holdLabels.first()).toBeVisible();
 

@@ -34,12 +34,13 @@ test('a filter without matches offers all work', async ({
   page,
   phone,
   driver,
+  screens,
 }) => {
   await driver.assignPlan({workOrders: [buildWorkOrder()]});
   await phone.signIn(driver);
   await page.getByRole('radio', {name: 'Line haul'}).click();
 
-  await page.getByRole('button', {name: 'Show all work'}).click();
+  await screens.pressButtons('Show all work');
 
   await expect(getCards(page)).toHaveCount(1);
 });
@@ -118,6 +119,7 @@ test.describe('in Chicago', () => {
     page,
     phone,
     driver,
+    screens,
   }) => {
     const date = dayjs().format('YYYY-MM-DD');
     const runStart = dayjs(
@@ -127,8 +129,7 @@ test.describe('in Chicago', () => {
     await page.clock.setFixedTime(runStart.toDate());
     await phone.signIn(driver);
     await getCards(page).click();
-    await page.getByRole('button', {name: 'Start run'}).click();
-    await expect(page.getByRole('button', {name: 'End run'})).toBeVisible();
+    await screens.startRun();
 
     await page.clock.setFixedTime(runStart.add(150, 'minute').toDate());
     await phone.launch();

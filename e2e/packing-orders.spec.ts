@@ -1,26 +1,4 @@
-import {buildPackingOrder, expect} from './support';
-import {test as baseTest} from './support/stopFixtures';
-
-const test = baseTest.extend<{
-  /** The id of a three-line order that is open on its Receive step. */
-  orderId: string;
-}>({
-  async orderId({phone, driver, screens}, use) {
-    const order = buildPackingOrder({
-      lines: [
-        {sku: 'GLV-M', quantity: 2},
-        {sku: 'MSK-20', quantity: 1},
-        {sku: 'SAL-500', quantity: 12},
-      ],
-    });
-    await driver.assignPlan({packingOrders: [order]});
-    await phone.signIn(driver);
-    await phone.getTab('Packing Orders').click();
-    await screens.pressButtons(/PK-1001/);
-    await screens.expectStep('Receive');
-    await use(order.id);
-  },
-});
+import {expect, test} from './support';
 
 const RECEIPT_QUERY = `SELECT status, short_pack_reason, pieces_expected, pieces_confirmed
   FROM packing_order JOIN piece_receipt ON source_id = packing_order.id WHERE packing_order.id = $1`;
@@ -38,12 +16,12 @@ test('without orders the tab shows its empty state', async ({
 });
 
 test('Complete stays disabled until all three lines are packed, and then creates a receipt', async ({
-  page,
   phone,
   screens,
-  orderId,
+  openPackingOrder,
   sql,
 }) => {
+  const orderId = await openPackingOrder();
   await phone.scanLabel('GLV-M');
   await screens.typeCodes('glv-m', 'MSK-20');
   await screens.pressButtons(/^SAL-500, 0/, 'Receive all 12', 'Start packing');
@@ -52,7 +30,7 @@ test('Complete stays disabled until all three lines are packed, and then creates
   await screens.typeCodes('GLV-M', 'GLV-M', 'GLV-M');
   await expect(screens.getText('GLV-M is already fully packed')).toBeVisible();
   await screens.pressButtons(/^SAL-500, 0/);
-  await page.getByRole('textbox', {name: 'Quantity packed'}).fill('12');
+  await screens.getField('Quantity packed').fill('12');
   await screens.pressButtons('Save');
   await expect(screens.getButton('Complete · 1 left to pack')).toBeDisabled();
   await screens.pressButtons('One more MSK-20', 'Complete', 'Confirm');
@@ -72,9 +50,10 @@ test('Complete stays disabled until all three lines are packed, and then creates
 
 test('a short-pack needs a reason and carries its paperwork', async ({
   screens,
-  orderId,
+  openPackingOrder,
   sql,
 }) => {
+  const orderId = await openPackingOrder();
   await screens.typeCodes('MSK-20');
   await screens.pressButtons('Continue with 14 missing');
   await screens.expectStep('Pack');
@@ -105,14 +84,14 @@ test('a short-pack needs a reason and carries its paperwork', async ({
 });
 
 test('a typed quantity above the expected one names the range and saves nothing', async ({
-  page,
   screens,
-  orderId,
+  openPackingOrder,
   sql,
 }) => {
+  const orderId = await openPackingOrder();
   await screens.pressButtons(/^SAL-500, 0/);
 
-  await page.getByRole('textbox', {name: 'Quantity received'}).fill('13');
+  await screens.getField('Quantity received').fill('13');
 
   await expect(
     screens.getText('Type a whole number from 0 to 12.'),
@@ -125,9 +104,10 @@ test('a typed quantity above the expected one names the range and saves nothing'
 
 test('removing the open order returns to the list', async ({
   screens,
-  orderId,
+  openPackingOrder,
   sql,
 }) => {
+  const orderId = await openPackingOrder();
   await sql('UPDATE packing_order SET removed_at = now() WHERE id = $1', [
     orderId,
   ]);

@@ -1,6 +1,5 @@
 import {extractPdfPages, readPdfInfo} from '../dev/testing/poppler';
-import {expect} from './support';
-import {test} from './support/paperworkFixtures';
+import {expect, test} from './support';
 
 const ADD_SIGNATURE = /^Add signature/;
 const SCAN_DOCUMENT = /^Scan document/;
@@ -8,8 +7,8 @@ const TAKE_PHOTO = /^Take photo/;
 const DOCUMENT_CARD = /^Proof of delivery/;
 const ANY_FILE_ID = expect.any(String);
 
-test.beforeEach(({screens, stop}) =>
-  expect(screens.getText(`${stop.name}`)).toBeVisible(),
+test.beforeEach(({screens, scannedStop}) =>
+  expect(screens.getText(`${scannedStop.name}`)).toBeVisible(),
 );
 
 test('scanning, stamping and converting yields one stamped PDF', async ({
@@ -68,7 +67,8 @@ test("a draft's kind and remaining pages reach the server at Confirm", async ({
   await screens.pressButtons('Remove page 1', 'Remove');
   await expect(screens.getText('Page 1 of 2')).toBeVisible();
 
-  await screens.pressButtons('Back', 'Continue', 'Continue', 'Confirm');
+  await screens.pressButtons('Back');
+  await screens.completeStop();
 
   const [document] = await waitForDocuments({
     kind: 'bol',
@@ -117,9 +117,7 @@ test('a refusal replaces the PDF on the server with one marked REFUSED', async (
   await screens.pressButtons('Convert to PDF');
   await waitForDocuments({kind: 'pod', pdf_path: ANY_FILE_ID});
 
-  await screens.pressButtons("Can't complete this stop");
-  await screens.selectOption('Damaged');
-  await screens.pressButtons('Mark refused', 'Confirm');
+  await screens.refuseStop('Damaged');
 
   const [document] = await waitForDocuments({
     kind: 'other',
@@ -133,7 +131,7 @@ test('a refusal replaces the PDF on the server with one marked REFUSED', async (
 test('without a scanner, a photo completes the stop', async ({
   phone,
   screens,
-  stop,
+  scannedStop,
   sql,
   waitForDocuments,
 }) => {
@@ -143,24 +141,19 @@ test('without a scanner, a photo completes the stop', async ({
     screens.getText(/scanner isn't available. Take a photo or add a signature/),
   ).toBeVisible();
 
-  await screens.pressButtons(
-    TAKE_PHOTO,
-    'Capture',
-    'Continue',
-    'Continue',
-    'Confirm',
-  );
+  await screens.pressButtons(TAKE_PHOTO, 'Capture');
+  await screens.completeStop();
 
   await waitForDocuments({pdf_path: ANY_FILE_ID});
-  expect(await sql('SELECT status FROM stop WHERE id = $1', [stop.id])).toEqual(
-    [{status: 'completed'}],
-  );
+  expect(
+    await sql('SELECT status FROM stop WHERE id = $1', [scannedStop.id]),
+  ).toEqual([{status: 'completed'}]);
 });
 
 test('with the camera denied, a signature completes the stop', async ({
   phone,
   screens,
-  stop,
+  scannedStop,
   sql,
   waitForDocuments,
 }) => {
@@ -170,18 +163,13 @@ test('with the camera denied, a signature completes the stop', async ({
 
   await screens.pressButtons('Add signature');
   await screens.drawSignature('J. Okafor');
-  await screens.pressButtons(
-    'Done',
-    'Stamp',
-    'Continue',
-    'Continue',
-    'Confirm',
-  );
+  await screens.pressButtons('Done', 'Stamp');
+  await screens.completeStop();
 
   await waitForDocuments({stamped: true, pdf_path: ANY_FILE_ID});
-  expect(await sql('SELECT status FROM stop WHERE id = $1', [stop.id])).toEqual(
-    [{status: 'completed'}],
-  );
+  expect(
+    await sql('SELECT status FROM stop WHERE id = $1', [scannedStop.id]),
+  ).toEqual([{status: 'completed'}]);
 });
 
 for (const {cause, settings, message} of [

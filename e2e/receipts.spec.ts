@@ -1,6 +1,5 @@
 import {extractPdfPages} from '../dev/testing/poppler';
-import {buildPickup, expect} from './support';
-import {test} from './support/paperworkFixtures';
+import {buildPickup, expect, test} from './support';
 
 const RECEIPT_PDF_QUERY =
   'SELECT pdf_path FROM piece_receipt WHERE source_id = $1 AND pdf_path IS NOT NULL';
@@ -32,7 +31,7 @@ test("a piece's seat is printed on the receipt on the server's disk", async ({
   await screens.pressButtons('Put 1 piece in L2-Front', 'Continue');
   await screens.scanDocument();
 
-  await screens.pressButtons('Continue', 'Continue', 'Confirm');
+  await screens.completeStop();
 
   const queryReceipts = () =>
     sql<{pdf_path: string}>(RECEIPT_PDF_QUERY, [pickup.id]);
@@ -46,17 +45,15 @@ test("a piece's seat is printed on the receipt on the server's disk", async ({
 test("a refused stop's receipt is listed as returned and opens offline", async ({
   phone,
   screens,
-  stop,
+  scannedStop,
 }) => {
   await phone.updateSettings({isOnline: false});
-  await screens.pressButtons("Can't complete this stop");
-  await screens.selectOption('Damaged');
-  await screens.pressButtons('Mark refused', 'Confirm');
+  await screens.refuseStop('Damaged');
   await expect(screens.getText('Every stop is closed.')).toBeVisible();
   await screens.pressButtons('Back');
 
   await phone.getTab('Receipts').click();
-  await screens.pressButtons(new RegExp(`${stop.name}.*1 returned`));
+  await screens.pressButtons(new RegExp(`${scannedStop.name}.*1 returned`));
 
   await expect(screens.getText('WO-1001-1-receipt.pdf')).toBeVisible();
   await expect(screens.getButton('Share')).toBeVisible();
@@ -67,12 +64,14 @@ test('a receipt made on another phone is downloaded when it is opened', async ({
   phone,
   driver,
   screens,
-  stop,
+  scannedStop,
   sql,
 }) => {
   await screens.scanDocument();
-  await screens.pressButtons('Continue', 'Continue', 'Confirm');
-  await expect.poll(() => sql(RECEIPT_PDF_QUERY, [stop.id])).toHaveLength(1);
+  await screens.completeStop();
+  await expect
+    .poll(() => sql(RECEIPT_PDF_QUERY, [scannedStop.id]))
+    .toHaveLength(1);
   await Promise.all([
     page.waitForEvent('load'),
     page.evaluate(() => void window.preview.resetPhone()),
@@ -80,7 +79,7 @@ test('a receipt made on another phone is downloaded when it is opened', async ({
   await phone.signIn(driver);
 
   await phone.getTab('Receipts').click();
-  await screens.pressButtons(new RegExp(`${stop.name}.*1 of 1`));
+  await screens.pressButtons(new RegExp(`${scannedStop.name}.*1 of 1`));
 
   await expect(screens.getButton('Share')).toBeVisible();
 });

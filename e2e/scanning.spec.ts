@@ -1,5 +1,4 @@
-import {buildDelivery, buildPickup, expect} from './support';
-import {test} from './support/stopFixtures';
+import {buildDelivery, buildPickup, expect, test} from './support';
 
 const CAMERA_OFF_NOTE = 'Camera off – type codes or enable in Settings.';
 const SCAN_EVENT_QUERY =
@@ -115,7 +114,6 @@ test('a wedge scanner sends codes back to back into the field', async ({
 });
 
 test("another stop's label is named, and becomes an extra only with a note", async ({
-  page,
   screens,
   startRun,
   sql,
@@ -130,9 +128,7 @@ test("another stop's label is named, and becomes an extra only with a note", asy
   ).toBeVisible();
   await screens.pressButtons('Add as extra');
   await expect(screens.getButton('Add piece')).toBeDisabled();
-  await page
-    .getByRole('textbox', {name: 'Note (required)'})
-    .fill('Added at the dock');
+  await screens.getField('Note (required)').fill('Added at the dock');
   await screens.pressButtons('Add piece');
 
   await expect(screens.getText('1 to go · 1 extra')).toBeVisible();

@@ -4,13 +4,14 @@ test('wrong credentials show "Invalid credentials" and stay on Sign-in', async (
   page,
   phone,
   driver,
+  screens,
 }) => {
   await phone.launch();
 
   await phone.submitCredentials({...driver.credentials, password: 'wrong'});
 
   await expect(page.getByRole('alert')).toHaveText('Invalid credentials');
-  await expect(page.getByRole('button', {name: 'Sign in'})).toBeEnabled();
+  await expect(screens.getButton('Sign in')).toBeEnabled();
 });
 
 test('a disabled account is named as such', async ({

@@ -5,8 +5,7 @@ import {
   findPixelBounds,
   isInkPixel,
 } from '../dev/testing/poppler';
-import {expect} from './support';
-import {test} from './support/paperworkFixtures';
+import {expect, test} from './support';
 
 const ADD_SIGNATURE = /^Add signature/;
 
@@ -58,10 +57,12 @@ async function dragBy(locator: Locator, deltaX: number, deltaY: number) {
 
 test.describe('placement', () => {
   test.use({previewSettings: {scannerResult: 'threePages'}, hasTouch: true});
-  test.beforeEach(async ({page, screens, stop}) => {
+  test.beforeEach(async ({page, screens, scannedStop}) => {
     await screens.scanDocument();
     await screens.pressButtons(ADD_SIGNATURE);
-    await expect(screens.getText(`${stop.name} · 1 piece`)).toBeVisible();
+    await expect(
+      screens.getText(`${scannedStop.name} · 1 piece`),
+    ).toBeVisible();
     await screens.drawSignature('J. Okafor');
     await screens.pressButtons('Done');
     await expect(getBox(page)).toBeVisible();
@@ -204,16 +205,18 @@ test('a sideways scan prints upright, with the signature where the preview showe
 });
 
 test.describe('pad', () => {
-  test.beforeEach(async ({screens, stop}) => {
+  test.beforeEach(async ({screens, scannedStop}) => {
     await screens.pressButtons(ADD_SIGNATURE);
-    await expect(screens.getText(`${stop.name} · 1 piece`)).toBeVisible();
+    await expect(
+      screens.getText(`${scannedStop.name} · 1 piece`),
+    ).toBeVisible();
   });
 
   test('a dot and a blank name are refused, each with its reason', async ({
     page,
     screens,
   }) => {
-    await page.getByRole('textbox', {name: 'Signer name'}).fill('   ');
+    await screens.getField('Signer name').fill('   ');
     await page.getByLabel('Signature pad').click();
     await screens.pressButtons('Done');
 
@@ -253,7 +256,7 @@ test.describe('pad', () => {
   test('a signed piece list is shown and printed after a restart', async ({
     phone,
     screens,
-    stop,
+    scannedStop,
     waitForDocuments,
     readServerFile,
   }) => {
@@ -263,7 +266,7 @@ test.describe('pad', () => {
 
     await phone.launch();
     await screens.pressButtons(/WO-1001/);
-    await screens.getStopRow(stop).click();
+    await screens.getStopRow(scannedStop).click();
     await screens.openStep('Paperwork');
     await screens.pressButtons(/^Proof of delivery/);
     await expect(screens.getText('Piece list')).toBeVisible();

@@ -1,5 +1,4 @@
-import {buildDelivery, buildPickup, buildWorkOrder, expect} from './support';
-import {test} from './support/stopFixtures';
+import {buildDelivery, buildPickup, expect, test} from './support';
 
 test.describe('hold', () => {
   test('a delivery is locked until its pickup is completed', async ({
@@ -23,7 +22,7 @@ test.describe('hold', () => {
     await screens.arriveAt(pickup);
     await screens.pressButtons('Continue');
     await screens.scanDocument();
-    await screens.pressButtons('Continue', 'Continue', 'Confirm');
+    await screens.completeStop();
     await screens.getStopRow(delivery).click();
 
     await expect(screens.getCodeField()).toBeVisible();
@@ -38,9 +37,7 @@ test.describe('hold', () => {
     const delivery = buildDelivery({pickup});
     await startRun(pickup, delivery);
     await screens.getStopRow(pickup).click();
-    await screens.pressButtons("Can't complete this stop");
-    await screens.selectOption('Closed');
-    await screens.pressButtons('Mark refused', 'Confirm');
+    await screens.refuseStop('Closed');
 
     await screens.getStopRow(delivery).click();
     await screens.expectStep('Arrive');
@@ -79,10 +76,7 @@ test.describe('hold', () => {
     const delivery = buildDelivery({pickup});
     await startRun(pickup, delivery);
     await screens.arriveAt(pickup);
-    await screens.pressButtons(
-      'Continue with 1 missing',
-      'Continue without paperwork',
-    );
+    await screens.skipToOutcome();
     await screens.selectOption('Partial');
     await screens.pressButtons('Continue', 'Confirm');
 
@@ -121,21 +115,18 @@ test.describe('arrival', () => {
   });
 
   test('Arrive before the run offers to start it', async ({
-    phone,
-    driver,
+    openWorkOrder,
     screens,
     sql,
   }) => {
-    const workOrder = buildWorkOrder();
-    await driver.assignPlan({workOrders: [workOrder]});
-    await phone.signIn(driver);
+    const workOrderId = await openWorkOrder();
 
-    await screens.pressButtons(/WO-1001/, 'Arrive', 'Start run and arrive');
+    await screens.pressButtons('Arrive', 'Start run and arrive');
 
     await screens.expectStep('Scan');
     await expect
       .poll(() =>
-        sql('SELECT status FROM work_order WHERE id = $1', [workOrder.id]),
+        sql('SELECT status FROM work_order WHERE id = $1', [workOrderId]),
       )
       .toEqual([{status: 'in_progress'}]);
   });

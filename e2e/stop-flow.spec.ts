@@ -1,7 +1,10 @@
-import {readFile} from 'node:fs/promises';
-import {join} from 'node:path';
-import {buildDelivery, buildPickup, buildWorkOrder, expect} from './support';
-import {test} from './support/stopFixtures';
+import {
+  buildDelivery,
+  buildPickup,
+  buildWorkOrder,
+  expect,
+  test,
+} from './support';
 
 const JPEG_SIGNATURE = 'ffd8ff';
 
@@ -10,7 +13,7 @@ test('a pickup and its delivery go through all six steps into PostgreSQL and ont
   screens,
   startRun,
   sql,
-  server,
+  readServerFile,
 }) => {
   const pickup = buildPickup({pieces: ['PKG-1', 'PKG-2']});
   const delivery = buildDelivery({pickup});
@@ -24,13 +27,13 @@ test('a pickup and its delivery go through all six steps into PostgreSQL and ont
   await screens.selectOption('L2-Front');
   await screens.pressButtons('Put 2 pieces in L2-Front', 'Continue');
   await screens.scanDocument();
-  await screens.pressButtons('Continue', 'Continue', 'Confirm');
+  await screens.completeStop();
 
   await screens.arriveAt(delivery);
   await screens.typeCodes('PKG-2', 'PKG-1');
   await screens.expectStep('Paperwork');
   await screens.scanDocument();
-  await screens.pressButtons('Continue', 'Continue', 'Confirm');
+  await screens.completeStop();
 
   await expect(screens.getText('Every stop is closed.')).toBeVisible();
   await expect
@@ -73,11 +76,7 @@ test('a pickup and its delivery go through all six steps into PostgreSQL and ont
     'SELECT unnest(page_paths) AS id FROM paperwork_doc WHERE stop_id = ANY($1)',
     [stopIds],
   );
-  const files = await Promise.all(
-    pages.map(({id}) =>
-      readFile(join(server.fileDirectory, id.slice(0, 2), id)),
-    ),
-  );
+  const files = await Promise.all(pages.map(({id}) => readServerFile(id)));
   expect(files.map(bytes => bytes.toString('hex', 0, 3))).toEqual([
     JPEG_SIGNATURE,
     JPEG_SIGNATURE,
@@ -104,8 +103,8 @@ test('a signed one-piece delivery takes seven taps from the next-stop card back 
     [delivery.id, driver.organizationId],
   );
   await phone.signIn(driver);
-  await screens.pressButtons(/WO-1001/, 'Start run');
-  await screens.getButton('End run').waitFor();
+  await screens.pressButtons(/WO-1001/);
+  await screens.startRun();
   const tapCounter = await page.evaluateHandle(() => {
     const counter = {count: 0};
     const countTap = ({target}: Event) => {

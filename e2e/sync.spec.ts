@@ -1,30 +1,30 @@
-import type {Page} from '@playwright/test';
-import type {PlannedStop} from '../dev/seed/plan';
-import {buildDelivery, buildWorkOrder, expect, type Phone} from './support';
-import type {Screens} from './support/Screens';
-import {test} from './support/stopFixtures';
+import {
+  buildDelivery,
+  expect,
+  test,
+  type Phone,
+  type PlannedStop,
+  type Screens,
+} from './support';
 
 let stop: PlannedStop;
 
 const RUN_STATUS_QUERY =
   'SELECT work_order.status FROM work_order JOIN stop ON work_order_id = work_order.id WHERE stop.id = $1';
 
-test.beforeEach(async ({phone, driver, screens}) => {
+test.beforeEach(async ({phone, screens, openWorkOrder}) => {
   stop = buildDelivery();
-  await driver.assignPlan({workOrders: [buildWorkOrder({stops: [stop]})]});
-  await phone.signIn(driver);
-  await screens.pressButtons(/WO-1001/);
+  await openWorkOrder({stops: [stop]});
   await phone.updateSettings({isOnline: false});
-  await screens.pressButtons('Start run');
-  await screens.getButton('End run').waitFor();
+  await screens.startRun();
 });
 
-async function completeStop(screens: Screens) {
+async function scanAndCompleteStop(screens: Screens) {
   await screens.arriveAt(stop);
   await screens.typeCodes('PKG-1');
   await screens.pressButtons('Continue without seats');
   await screens.scanDocument();
-  await screens.pressButtons('Continue', 'Continue', 'Confirm');
+  await screens.completeStop();
   await expect(screens.getText('Every stop is closed.')).toBeVisible();
 }
 
@@ -33,21 +33,13 @@ async function openSettings(screens: Screens, phone: Phone) {
   await phone.getTab('Settings').click();
 }
 
-async function signOut(page: Page) {
-  await page.getByRole('button', {name: 'Sign out'}).click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', {name: 'Sign out'})
-    .click();
-}
-
 test('a stop completed in airplane mode is pending, then reaches the server on reconnect', async ({
   page,
   phone,
   screens,
   sql,
 }) => {
-  await completeStop(screens);
+  await scanAndCompleteStop(screens);
   await openSettings(screens, phone);
   await expect(page.getByText(/^[1-9]\d* pending uploads$/)).toBeVisible();
 
@@ -64,7 +56,7 @@ test("the pending list names items in the driver's words", async ({
   phone,
   screens,
 }) => {
-  await completeStop(screens);
+  await scanAndCompleteStop(screens);
   await openSettings(screens, phone);
   await page.getByText(/pending uploads/).click();
 
@@ -84,7 +76,7 @@ test('work done offline on a stop that dispatch removed is stored as a conflict'
   sql,
 }) => {
   await sql('UPDATE stop SET removed_at = now() WHERE id = $1', [stop.id]);
-  await completeStop(screens);
+  await scanAndCompleteStop(screens);
 
   await phone.updateSettings({isOnline: true});
 
@@ -143,7 +135,7 @@ test("a driver's unsent work waits in the archive while another driver uses the 
 }) => {
   const readStatus = () => sql(RUN_STATUS_QUERY, [stop.id]);
   await openSettings(screens, phone);
-  await signOut(page);
+  await screens.pressAndConfirm('Sign out');
   await phone.updateSettings({isOnline: true});
 
   await phone.submitCredentials((await organization.addDriver()).credentials);
@@ -152,7 +144,7 @@ test("a driver's unsent work waits in the archive while another driver uses the 
   await expect(page.getByText('Another driver has unsent work')).toBeVisible();
   expect(await readStatus()).toEqual([{status: 'pending'}]);
 
-  await signOut(page);
+  await screens.pressAndConfirm('Sign out');
   await phone.submitCredentials(driver.credentials);
   await expect.poll(readStatus).toEqual([{status: 'in_progress'}]);
 });

@@ -1,66 +1,38 @@
-import type {Page} from '@playwright/test';
 import dayjs from 'dayjs';
 import {
   buildDelivery,
   buildLargeDay,
   buildPickup,
-  buildWorkOrder,
   expect,
-  test as baseTest,
+  test,
 } from './support';
-
-type WorkOrderInput = Parameters<typeof buildWorkOrder>[0];
-
-const test = baseTest.extend<{
-  /** Assigns one work order, signs in and opens it. Resolves its id. */
-  openWorkOrder(input?: WorkOrderInput): Promise<string>;
-}>({
-  openWorkOrder: ({page, phone, driver}, use) =>
-    use(async input => {
-      const workOrder = buildWorkOrder(input);
-      await driver.assignPlan({workOrders: [workOrder]});
-      await phone.signIn(driver);
-      await page.getByText(workOrder.number).click();
-      return workOrder.id;
-    }),
-});
-
-const getButton = (page: Page, name: string) =>
-  page.getByRole('button', {name, exact: true});
-const getStopRows = (page: Page) => page.getByRole('button', {name: /\d+ · /});
-
-async function startRun(page: Page) {
-  await getButton(page, 'Start run').click();
-  await expect(getButton(page, 'End run')).toBeVisible();
-}
-
-async function endRun(page: Page) {
-  await getButton(page, 'End run').click();
-  await page.getByRole('dialog').getByRole('button', {name: 'End run'}).click();
-  await expect(getButton(page, 'Resume run')).toBeVisible();
-}
 
 test.describe('run', () => {
   test('the run time shows 0:02 after two minutes, and End run freezes it', async ({
     page,
     openWorkOrder,
+    screens,
   }) => {
     await page.clock.install();
     await openWorkOrder();
-    await startRun(page);
+    await screens.startRun();
 
     await page.clock.fastForward('02:00');
     await expect(page.getByLabel('Elapsed 0:02')).toBeVisible();
-    await endRun(page);
+    await screens.endRun();
     await page.clock.fastForward('10:00');
 
     await expect(page.getByLabel('Elapsed 0:02')).toBeVisible();
   });
 
-  test('the run time turns amber over plan', async ({page, openWorkOrder}) => {
+  test('the run time turns amber over plan', async ({
+    page,
+    openWorkOrder,
+    screens,
+  }) => {
     await page.clock.install();
     await openWorkOrder({planned_minutes: 1});
-    await startRun(page);
+    await screens.startRun();
 
     await page.clock.fastForward('02:00');
 
@@ -71,14 +43,14 @@ test.describe('run', () => {
   });
 
   test('the server stores the times and positions of a run', async ({
-    page,
     openWorkOrder,
     sql,
+    screens,
   }) => {
     const workOrderId = await openWorkOrder();
 
-    await startRun(page);
-    await endRun(page);
+    await screens.startRun();
+    await screens.endRun();
 
     await expect
       .poll(() =>
@@ -98,25 +70,29 @@ test.describe('run', () => {
       ]);
   });
 
-  test('End run warns about open stops', async ({page, openWorkOrder}) => {
+  test('End run warns about open stops', async ({
+    page,
+    openWorkOrder,
+    screens,
+  }) => {
     await openWorkOrder({stops: [buildDelivery(), buildDelivery()]});
-    await startRun(page);
+    await screens.startRun();
 
-    await getButton(page, 'End run').click();
+    await screens.pressButtons('End run');
 
     await expect(page.getByRole('dialog')).toContainText(
       '2 stops are still open',
     );
   });
 
-  test('an ended run can be resumed', async ({page, openWorkOrder}) => {
+  test('an ended run can be resumed', async ({openWorkOrder, screens}) => {
     await openWorkOrder();
-    await startRun(page);
-    await endRun(page);
+    await screens.startRun();
+    await screens.endRun();
 
-    await getButton(page, 'Resume run').click();
+    await screens.pressButtons('Resume run');
 
-    await expect(getButton(page, 'End run')).toBeVisible();
+    await expect(screens.getButton('End run')).toBeVisible();
   });
 
   test('a run starts with a banner and no position after a denial', async ({
@@ -124,6 +100,7 @@ test.describe('run', () => {
     phone,
     openWorkOrder,
     sql,
+    screens,
   }) => {
     await phone.launch();
     await phone.updateSettings({
@@ -132,7 +109,7 @@ test.describe('run', () => {
     });
     const workOrderId = await openWorkOrder();
 
-    await startRun(page);
+    await screens.startRun();
 
     await expect(page.getByText('Location is off.')).toBeVisible();
     await expect
@@ -149,12 +126,13 @@ test.describe('stops', () => {
   test('a held delivery names its pickup and is not the next stop', async ({
     page,
     openWorkOrder,
+    screens,
   }) => {
     const pickup = buildPickup();
 
     await openWorkOrder({stops: [buildDelivery({pickup}), pickup]});
 
-    await expect(getStopRows(page).first()).toContainText(
+    await expect(screens.getStopRows().first()).toContainText(
       'Waiting for pickup #2',
     );
     await expect(page.getByText('Next · Stop 2 · Pickup')).toBeVisible();
@@ -168,9 +146,9 @@ test.describe('stops', () => {
     ['removed', 'removed_at = now()'],
   ]) {
     test(`a delivery whose pickup is ${outcome} refers to dispatch`, async ({
-      page,
       openWorkOrder,
       sql,
+      screens,
     }) => {
       const pickup = buildPickup();
       await openWorkOrder({stops: [pickup, buildDelivery({pickup})]});
@@ -178,7 +156,7 @@ test.describe('stops', () => {
       await sql(`UPDATE stop SET ${assignment} WHERE id = $1`, [pickup.id]);
 
       await expect(
-        getStopRows(page).filter({hasText: 'Mercer Dental'}),
+        screens.getStopRows().filter({hasText: 'Mercer Dental'}),
       ).toContainText(`Pickup ${outcome} – contact dispatch`);
     });
   }
@@ -186,6 +164,7 @@ test.describe('stops', () => {
   test('closing and missed windows are flagged', async ({
     page,
     openWorkOrder,
+    screens,
   }) => {
     const buildStopDueIn = (minutes: number) =>
       buildDelivery({window_end: dayjs().add(minutes, 'minute').toISOString()});
@@ -193,17 +172,19 @@ test.describe('stops', () => {
     await openWorkOrder({stops: [buildStopDueIn(-20), buildStopDueIn(20)]});
 
     await expect(page.getByRole('alert')).toContainText('Window missed by');
-    await expect(getStopRows(page).last()).toContainText('Window closes in');
+    await expect(screens.getStopRows().last()).toContainText(
+      'Window closes in',
+    );
   });
 
   test('Navigate hands the next stop to the maps app', async ({
-    page,
     phone,
     openWorkOrder,
+    screens,
   }) => {
     await openWorkOrder({stops: [buildDelivery({address: '9 Orchard Ln'})]});
 
-    await getButton(page, 'Navigate').click();
+    await screens.pressButtons('Navigate');
 
     expect(await phone.getExternalAppCalls()).toMatchObject([
       {destination: {address: '9 Orchard Ln'}},
@@ -228,12 +209,13 @@ test.describe('stops', () => {
     page,
     openWorkOrder,
     sql,
+    screens,
   }) => {
     const stop = buildDelivery();
     await openWorkOrder({stops: [stop]});
-    await startRun(page);
+    await screens.startRun();
 
-    await getButton(page, 'Arrive').click();
+    await screens.pressButtons('Arrive');
 
     await expect(page.getByLabel('Type code')).toBeVisible();
     await expect
@@ -244,13 +226,14 @@ test.describe('stops', () => {
   test('search finds a stop far down the list by its code', async ({
     page,
     openWorkOrder,
+    screens,
   }) => {
     await openWorkOrder({stops: buildLargeDay(150).workOrders[0]?.stops});
 
-    await getButton(page, 'Search stops').click();
+    await screens.pressButtons('Search stops');
     await page.getByRole('textbox').fill('bulk-148-2');
 
-    await expect(getStopRows(page)).toHaveText([/148 · /]);
+    await expect(screens.getStopRows()).toHaveText([/148 · /]);
   });
 
   test('the screen leaves when dispatch removes the work order', async ({
@@ -275,11 +258,12 @@ test.describe('map', () => {
   test("a pressed marker shows its stop's card", async ({
     page,
     openWorkOrder,
+    screens,
   }) => {
     await openWorkOrder({
       stops: [buildPickup(), buildDelivery({lat: 41.9, lng: -87.7})],
     });
-    await getButton(page, 'Show map').click();
+    await screens.pressButtons('Show map');
 
     await page.getByLabel('Stop 2 · Mercer Dental').click();
 
@@ -295,16 +279,17 @@ test.describe('map', () => {
       page,
       phone,
       openWorkOrder,
+      screens,
     }) => {
       await phone.launch();
       await phone.updateSettings({mapState});
       await openWorkOrder({stops: [buildDelivery(coordinates)]});
 
-      await getButton(page, 'Show map').click();
+      await screens.pressButtons('Show map');
       await expect(page.getByText(message)).toBeVisible();
-      await getButton(page, 'Show list').click();
+      await screens.pressButtons('Show list');
 
-      await expect(getStopRows(page)).toHaveCount(1);
+      await expect(screens.getStopRows()).toHaveCount(1);
     });
   }
 });

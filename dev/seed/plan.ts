@@ -25,7 +25,7 @@ export interface DayPlan {
 }
 
 /** A barcode alone, or with a description. */
-export type PieceInput = string | Pick<Piece, 'barcode' | 'description'>;
+type PieceInput = string | Pick<Piece, 'barcode' | 'description'>;
 export type StopInput = Partial<
   Pick<
     Stop,
@@ -94,11 +94,11 @@ export function buildDelivery({
   };
 }
 
-export function buildWorkOrder(
-  input: Partial<
-    Pick<PlannedWorkOrder, 'number' | 'kind' | 'planned_minutes' | 'stops'>
-  > = {},
-): PlannedWorkOrder {
+export type WorkOrderInput = Partial<
+  Pick<PlannedWorkOrder, 'number' | 'kind' | 'planned_minutes' | 'stops'>
+>;
+
+export function buildWorkOrder(input: WorkOrderInput = {}): PlannedWorkOrder {
   return {
     id: createUuid(),
     number: 'WO-1001',

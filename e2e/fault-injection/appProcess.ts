@@ -8,27 +8,25 @@ const MAX_TIMER_DELAY_MS = 1500;
 /** Longer timers, such as the one for midnight, keep their delay: they would hide a stalled queue. */
 const LONGEST_BACKOFF_MS = 300_000;
 
-export type AppProcess = ReturnType<typeof createAppProcess>;
-
-/** One life of the app. It may die before or after any storage or network call, and then runs no further code. */
+/** One process of the app. It may crash before or after any storage or network call, and then runs no further code. */
 export function createAppProcess(
   device: CorePlatform,
   injector: FaultInjector,
 ) {
   const resources = new Set<Unsubscribe>();
   let isAlive = true;
-  let resolveDeath = () => {};
-  const death = new Promise<void>(resolve => {
-    resolveDeath = resolve;
+  let resolveExit = () => {};
+  const exited = new Promise<void>(resolve => {
+    resolveExit = resolve;
   });
 
   function kill() {
     isAlive = false;
     resources.forEach(release => release());
-    resolveDeath();
+    resolveExit();
   }
 
-  async function passCrashPoint() {
+  async function evaluateCrashPoint() {
     if (
       isAlive &&
       injector.isEnabled &&
@@ -46,11 +44,11 @@ export function createAppProcess(
     call: (...values: Arguments) => Promise<Result>,
   ) {
     return async (...values: Arguments) => {
-      await passCrashPoint();
+      await evaluateCrashPoint();
       try {
         return await call(...values);
       } finally {
-        await passCrashPoint();
+        await evaluateCrashPoint();
       }
     };
   }
@@ -67,7 +65,7 @@ export function createAppProcess(
     };
   }
 
-  function releaseOnDeath(release: Unsubscribe): Unsubscribe {
+  function releaseOnExit(release: Unsubscribe): Unsubscribe {
     if (isAlive) {
       resources.add(release);
     } else {
@@ -79,7 +77,7 @@ export function createAppProcess(
   const clock: Clock = {
     getTime: systemClock.getTime,
     startTimer: (callback, delayMs) =>
-      releaseOnDeath(
+      releaseOnExit(
         systemClock.startTimer(
           callback,
           delayMs > LONGEST_BACKOFF_MS
@@ -100,13 +98,13 @@ export function createAppProcess(
       httpAdapter: addCrashPoints(device.network.httpAdapter),
       openSocket(url, listener) {
         const socket = device.network.openSocket(url, listener);
-        releaseOnDeath(socket.close);
+        releaseOnExit(socket.close);
         return socket;
       },
       subscribeToConnectivity: listener =>
-        releaseOnDeath(device.network.subscribeToConnectivity(listener)),
+        releaseOnExit(device.network.subscribeToConnectivity(listener)),
     },
   };
 
-  return {platform, death, kill, isAlive: () => isAlive};
+  return {platform, exited, kill, isAlive: () => isAlive};
 }

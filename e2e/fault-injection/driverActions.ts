@@ -72,7 +72,7 @@ async function attachReceiptPdf(
   });
 }
 
-function chooseDetour(
+function chooseIrregularAction(
   {state, random}: DriverContext,
   stop: Stop,
 ): Action | undefined {
@@ -107,7 +107,7 @@ async function chooseStopAction(
     return arriveAtStop(stop.id);
   }
   if (random.nextBoolean(0.35)) {
-    return chooseDetour(context, stop);
+    return chooseIrregularAction(context, stop);
   }
   if (missingPiece) {
     return scanPiece(stop.id, {

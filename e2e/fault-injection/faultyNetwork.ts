@@ -14,7 +14,7 @@ export interface FaultInjector {
   random: Random;
   isEnabled: boolean;
   countFault(name: string): void;
-  /** Duplicates still on their way to the server. */
+  /** Duplicates that are still in flight. */
   delayedRequests: Promise<unknown>[];
 }
 

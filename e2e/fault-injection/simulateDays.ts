@@ -5,7 +5,7 @@ import {
   startTestServer,
   type TestServer,
 } from '../../dev/real-server/startTestServer';
-import {type Environment, playDay, prepareDay} from './playDay';
+import {type Environment, runDay, prepareDay} from './runDay';
 import {createRandom} from './random';
 import {verifyDay} from './verifyDay';
 
@@ -21,7 +21,7 @@ export interface SimulationReport {
   failures: string[];
 }
 
-/** Plays `seeds` at once, and kills the server once in their course. */
+/** Runs `seeds` at once, and kills the server once while they run. */
 async function simulateBatch(
   server: TestServer,
   environment: Environment,
@@ -43,7 +43,7 @@ async function simulateBatch(
   }
   await Promise.all([
     crashServer(),
-    ...days.map(day => playDay(environment, day)),
+    ...days.map(day => runDay(environment, day)),
   ]);
   await Promise.all(
     days.map(async day => {

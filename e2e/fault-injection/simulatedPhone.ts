@@ -6,7 +6,7 @@ import {computeSha256} from '../../dev/fakes/fakeFileStorage';
 import {type Phone, startPhone} from '../../dev/testing/startPhone';
 import {createAppProcess} from './appProcess';
 import {type FaultInjector, injectNetworkFaults} from './faultyNetwork';
-import {type Ledger, recordCommittedItems} from './ledger';
+import {type ActionLog, recordCommittedItems} from './actionLog';
 
 const SIGN_IN_RETRY_DELAY_MS = 100;
 const FILE_SIGNATURES = {
@@ -16,22 +16,22 @@ const FILE_SIGNATURES = {
 
 export type SimulatedPhone = Awaited<ReturnType<typeof createSimulatedPhone>>;
 
-/** A phone whose storage outlives its app, which keeps crashing. */
+/** A phone whose storage persists across app crashes. */
 export async function createSimulatedPhone(
   serverUrl: string,
   injector: FaultInjector,
 ) {
-  const ledger: Ledger = {items: new Map(), sha256ByFileId: new Map()};
+  const actionLog: ActionLog = {items: new Map(), sha256ByFileId: new Map()};
   const fakes = await createFakeCorePlatform({serverUrl});
   const device = {
     ...fakes,
-    database: recordCommittedItems(fakes.database, ledger),
+    database: recordCommittedItems(fakes.database, actionLog),
     network: injectNetworkFaults(fakes.network, injector),
   };
   let appProcess = createAppProcess(device, injector);
   let startingApp = startPhone(appProcess.platform);
 
-  /** Runs `task` in the app, launching it if it is dead. Resolves false if the app dies first. */
+  /** Runs `task` in the app, launching it if it has exited. Resolves false if the app crashes first. */
   async function runInApp(
     task: (app: Phone) => Promise<void>,
   ): Promise<boolean> {
@@ -41,12 +41,12 @@ export async function createSimulatedPhone(
     }
     return Promise.race([
       startingApp.then(task).then(() => true),
-      appProcess.death.then(() => false),
+      appProcess.exited.then(() => false),
     ]);
   }
 
   return {
-    ledger,
+    actionLog,
     runInApp,
     setOnline: fakes.network.setOnline,
     kill: () => appProcess.kill(),
@@ -78,7 +78,7 @@ export async function createSimulatedPhone(
         randomBytes(2048),
       ]);
       const id = await app.getCore().fileRepository.saveBytes(bytes, mediaType);
-      ledger.sha256ByFileId.set(id, await computeSha256(bytes));
+      actionLog.sha256ByFileId.set(id, await computeSha256(bytes));
       return id;
     },
   };

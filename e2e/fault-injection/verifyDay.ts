@@ -9,7 +9,7 @@ import type {LoginResponse, OutboxItem, Snapshot} from '@/shared/api/types';
 import {formatLocalDate} from '@/shared/format/createFormatter';
 import {computeSha256} from '../../dev/fakes/fakeFileStorage';
 import {waitUntil} from '../../dev/testing/waitUntil';
-import type {Day, Environment} from './playDay';
+import type {Day, Environment} from './runDay';
 import {verifyEffects} from './verifyEffects';
 
 const DRAIN_TIMEOUT_MS = 90_000;
@@ -87,7 +87,7 @@ async function verifyFiles(
     });
     assert.equal(
       await computeSha256(data),
-      phone.ledger.sha256ByFileId.get(id),
+      phone.actionLog.sha256ByFileId.get(id),
       `Hash of file ${id}`,
     );
   }
@@ -97,7 +97,7 @@ async function verifyFiles(
 export async function verifyDay(environment: Environment, day: Day) {
   await waitUntilSettled(environment, day);
   const {work, entries} = (await day.phone.getApp()).getState();
-  const items = [...day.phone.ledger.items.values()];
+  const items = [...day.phone.actionLog.items.values()];
   // The simulated driver follows the app's rules, so the server has no cause to reject anything.
   assert.equal(
     entries.length,

@@ -6,7 +6,7 @@ import type {PreviewSettings} from '../../dev/preview/controls';
 /** Vite's development server bundles the dependencies during the first page load. */
 const LAUNCH_TIMEOUT_MS = 60_000;
 
-/** Drives the simulated phone. Screens are driven through `page`. */
+/** Drives the simulated phone. `Screens` drives the app on it. */
 export class Phone {
   constructor(private readonly page: Page) {}
 

@@ -7,7 +7,7 @@ const SIGNATURE_POINTS = ([
   [152, 244], [160, 286], [196, 206], [194, 290], [232, 250], [248, 276], [300, 250],
 ] as const).map(([x, y]) => ({x, y}));
 
-/** Drives the screens on which a stop or packing order is worked. */
+/** Locators and actions that the specs share. */
 export class Screens {
   constructor(private readonly page: Page) {}
 
@@ -20,8 +20,16 @@ export class Screens {
     return this.page.getByText(text, {exact: true}).filter({visible: true});
   }
 
+  getField(name: string) {
+    return this.page.getByRole('textbox', {name});
+  }
+
   getCodeField() {
-    return this.page.getByRole('textbox', {name: 'Type code'});
+    return this.getField('Type code');
+  }
+
+  getStopRows() {
+    return this.getButton(/\d+ · /);
   }
 
   getStopRow({name}: PlannedStop) {
@@ -32,6 +40,12 @@ export class Screens {
     for (const name of names) {
       await this.getButton(name).click();
     }
+  }
+
+  /** Presses `name`, and then the button of the same name in the sheet that opens. */
+  async pressAndConfirm(name: string) {
+    await this.pressButtons(name);
+    await this.page.getByRole('dialog').getByRole('button', {name}).click();
   }
 
   selectOption(name: string) {
@@ -55,6 +69,16 @@ export class Screens {
     }
   }
 
+  async startRun() {
+    await this.pressButtons('Start run');
+    await expect(this.getButton('End run')).toBeVisible();
+  }
+
+  async endRun() {
+    await this.pressAndConfirm('End run');
+    await expect(this.getButton('Resume run')).toBeVisible();
+  }
+
   /** Opens `stop` from Work Order and arrives, which leads to Scan. */
   async arriveAt(stop: PlannedStop) {
     await this.getStopRow(stop).click();
@@ -63,15 +87,32 @@ export class Screens {
     await this.expectStep('Scan');
   }
 
+  /** Continues from Scan to Outcome at a stop whose one piece is not scanned. */
+  skipToOutcome() {
+    return this.pressButtons(
+      'Continue with 1 missing',
+      'Continue without paperwork',
+    );
+  }
+
+  /** Continues from Paperwork with the preselected outcome, Completed, and confirms it. */
+  completeStop() {
+    return this.pressButtons('Continue', 'Continue', 'Confirm');
+  }
+
+  async refuseStop(reason: string) {
+    await this.pressButtons("Can't complete this stop");
+    await this.selectOption(reason);
+    await this.pressButtons('Mark refused', 'Confirm');
+  }
+
   async scanDocument() {
     await this.pressButtons(/^Scan document/);
     await expect(this.getButton('Convert to PDF')).toBeVisible();
   }
 
   async drawSignature(signerName: string) {
-    await this.page
-      .getByRole('textbox', {name: 'Signer name'})
-      .fill(signerName);
+    await this.getField('Signer name').fill(signerName);
     const pad = this.page.getByLabel('Signature pad');
     const {mouse} = this.page;
     await pad.hover({position: SIGNATURE_POINTS[0]});

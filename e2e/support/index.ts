@@ -5,6 +5,8 @@ export {
   buildPackingOrder,
   buildPickup,
   buildWorkOrder,
+  type PlannedStop,
 } from '../../dev/seed/plan';
-export {test} from './fixtures';
 export type {Phone} from './Phone';
+export type {Screens} from './Screens';
+export {test} from './workFixtures';

@@ -1,6 +1,6 @@
 import {join} from 'node:path';
 import type {Locator} from '@playwright/test';
-import {test as baseTest} from '../../support/stopFixtures';
+import {test as baseTest} from '../../support';
 import {checkAccessibility} from './checkAccessibility';
 import {
   applyVariant,

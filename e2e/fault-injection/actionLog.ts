@@ -1,17 +1,17 @@
 import type {OutboxItem} from '@/shared/api/types';
 import type {Database} from '@/shared/platform';
 
-/** What the driver did, kept outside the app so that the app cannot forget it. */
-export interface Ledger {
+/** What the driver did, kept outside the app so that a crash cannot lose it. */
+export interface ActionLog {
   /** By item id, in enqueue order. */
   items: Map<string, OutboxItem>;
   sha256ByFileId: Map<string, string>;
 }
 
-/** Copies each outbox item into `ledger` as it commits, even when the app dies before it learns of the commit. */
+/** Copies each outbox item into `actionLog` as it commits, even when the app crashes before the commit resolves. */
 export function recordCommittedItems(
   database: Database,
-  ledger: Ledger,
+  actionLog: ActionLog,
 ): Database {
   return {
     queryRows: database.queryRows,
@@ -21,7 +21,7 @@ export function recordCommittedItems(
         if (sql.startsWith('INSERT INTO outbox_item')) {
           const [, , itemJson] = parameters;
           const item: OutboxItem = JSON.parse(String(itemJson));
-          ledger.items.set(item.id, item);
+          actionLog.items.set(item.id, item);
         }
       }
     },

@@ -1,3 +1,5 @@
+import {readFile} from 'node:fs/promises';
+import {join} from 'node:path';
 import {test as baseTest, expect} from '@playwright/test';
 import type {Pool} from 'pg';
 import {
@@ -12,11 +14,13 @@ import {
 import {createPool} from '../../dev/real-server/database';
 import type {TestServerAddress} from '../../dev/real-server/startTestServer';
 import {Phone} from './Phone';
+import {Screens} from './Screens';
 
 interface TestFixtures {
   /** The phone's settings at its first launch. Set them with `test.use`. */
   previewSettings: Partial<PreviewSettings>;
   phone: Phone;
+  screens: Screens;
   organization: TestOrganization;
   /** Alex Moreno, in Van 214 with the standard seats, and with no work yet. */
   driver: TestDriver;
@@ -25,8 +29,8 @@ interface TestFixtures {
     statement: string,
     parameters?: unknown[],
   ): Promise<Row[]>;
-  /** Downloads a stored file with the organization's dispatch key. */
-  downloadFile(fileId: string): Promise<Buffer>;
+  /** Reads an uploaded file from the server's disk. */
+  readServerFile(fileId: string | null | undefined): Promise<Buffer>;
 }
 
 interface WorkerFixtures {
@@ -63,14 +67,13 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
         vehicleId: 'Van 214',
       }),
     ),
-  downloadFile: ({request, server, organization}, use) =>
-    use(async fileId => {
-      const response = await request.get(`${server.url}/files/${fileId}`, {
-        headers: {Authorization: `Bearer ${organization.dispatchApiKey}`},
-        failOnStatusCode: true,
-      });
-      return response.body();
-    }),
+  readServerFile: ({server}, use) =>
+    use(fileId =>
+      readFile(
+        join(server.fileDirectory, `${fileId}`.slice(0, 2), `${fileId}`),
+      ),
+    ),
+  screens: ({page}, use) => use(new Screens(page)),
   async phone({page, server, previewSettings}, use) {
     await page.addInitScript(
       ({key, settings}) => {

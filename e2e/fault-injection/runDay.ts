@@ -23,7 +23,7 @@ export interface Environment {
   serverUrl: string;
   pool: Pool;
   organization: TestOrganization;
-  /** Receives reassigned stops, and sometimes borrows the phone. */
+  /** Receives reassigned stops, and sometimes signs in on the phone. */
   otherDriver: TestDriver;
   countFault(name: string): void;
 }
@@ -35,7 +35,7 @@ export async function prepareDay(environment: Environment, seed: number) {
   const random = createRandom(`day ${seed}`);
   const driver = await environment.organization.addDriver();
   const plan = await driver.assignPlan(buildRandomPlan(random));
-  // A past date keeps the other driver's snapshot small, however many days are played.
+  // A past date keeps the other driver's snapshot small, however many days are simulated.
   const otherPlan = await environment.otherDriver.assignPlan({
     date: '2000-01-01',
     workOrders: [buildWorkOrder({stops: []})],
@@ -69,7 +69,7 @@ async function performDriverAction(
   // A session that the server has just ended takes no action, as its screens are gone.
   if (action && app.session.store.getState().account) {
     const {operations} = await app.getCore().work.commit(action);
-    const storedPayloads = [...phone.ledger.items.values()].map(item =>
+    const storedPayloads = [...phone.actionLog.items.values()].map(item =>
       JSON.stringify(item.payload),
     );
     operations.forEach(({payload}) =>
@@ -81,8 +81,8 @@ async function performDriverAction(
   }
 }
 
-/** Plays the day with faults, then ends them. It makes no write afterwards. */
-export async function playDay(
+/** Runs the day with faults, then ends them. It makes no write afterwards. */
+export async function runDay(
   {pool, otherDriver, countFault}: Environment,
   {random, driver, plan, otherPlan, injector, phone}: Day,
 ) {
