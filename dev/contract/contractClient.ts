@@ -14,9 +14,8 @@ import {formatLocalDate} from '@/shared/format/createFormatter';
 import {TEST_PASSWORD} from '../seed/accounts';
 
 export const ORGANIZATION_CODE = 'CONTRACT';
+export const PDF_BYTES = Buffer.from('%PDF-1.7\n%%EOF\n');
 export const MANIFEST_PATH = `/manifest?date=${formatLocalDate(new Date())}`;
-
-export type ContractClient = Awaited<ReturnType<typeof signIn>>;
 
 /** Creates a client that resolves every status instead of throwing. */
 export function createHttpClient(serverUrl: string, accessToken?: string) {

@@ -1,46 +1,24 @@
 import {randomUUID} from 'node:crypto';
-import type {
-  OutboxOperation,
-  ReceiptInsert,
-  StopUpdate,
-} from '@/shared/api/types';
-import {buildDocument} from '../testing/builders';
+import type {OutboxOperation, Piece, ReceiptInsert} from '@/shared/api/types';
 import type {PlannedStop} from '../seed/plan';
+import {buildDocument} from '../testing/builders';
+import {buildClose, buildScan} from '../testing/operationBuilders';
 
-const getCurrentTime = () => new Date().toISOString();
+// Operations on planned rows, with the unique ids and consistent receipts that a server requires.
 
-export const buildArrival = ({id}: PlannedStop): OutboxOperation => ({
-  table: 'stop',
-  op: 'update',
-  payload: {
-    id,
-    status: 'arrived',
-    arrived_at: getCurrentTime(),
-    arrival_lat: null,
-    arrival_lng: null,
-  },
-});
+const LINE_STATUS_BY_OUTCOME = {
+  completed: 'confirmed',
+  partial: 'short',
+  refused: 'returned',
+} as const;
 
-/** Scans the stop's first piece. */
-export const buildScan = ({
-  id,
-  pieces: [piece],
-}: PlannedStop): OutboxOperation => ({
-  table: 'scan_event',
-  op: 'insert',
-  payload: {
+export const buildPieceScan = ({id, stop_id, barcode}: Piece) =>
+  buildScan({
     id: randomUUID(),
-    target_type: 'stop',
-    target_id: id,
-    piece_id: piece?.id,
-    code: piece?.barcode ?? '',
-    method: 'typed',
-    result: 'accepted',
-    at: getCurrentTime(),
-    lat: null,
-    lng: null,
-  },
-});
+    target_id: stop_id,
+    piece_id: id,
+    code: barcode,
+  });
 
 /** Without pages, the document is one whose upload failed. */
 export const buildDocumentInsert = (
@@ -57,14 +35,11 @@ export const buildDocumentInsert = (
   }),
 });
 
-export function buildClose(
+export function buildCloseWithReceipt(
   {id, pieces}: PlannedStop,
-  status: 'completed' | 'partial' | 'refused',
-  columns: {refusal_reason?: string} = {},
+  status: keyof typeof LINE_STATUS_BY_OUTCOME,
+  refusalReason?: string,
 ): OutboxOperation {
-  const lineStatus = (
-    {completed: 'confirmed', partial: 'short', refused: 'returned'} as const
-  )[status];
   const receipt: ReceiptInsert = {
     id: randomUUID(),
     pieces_expected: pieces.length,
@@ -73,17 +48,10 @@ export function buildClose(
       code: barcode,
       description,
       seat_label: null,
-      status: lineStatus,
+      status: LINE_STATUS_BY_OUTCOME[status],
       quantity: 1,
       note: null,
     })),
   };
-  const payload = {
-    id,
-    status,
-    closed_at: getCurrentTime(),
-    receipt,
-    ...columns,
-  } as StopUpdate;
-  return {table: 'stop', op: 'update', payload};
+  return buildClose(status, id, {receipt, refusalReason});
 }

@@ -7,19 +7,40 @@ import {
 } from '../real-server/provisioning';
 import {startTestServer} from '../real-server/startTestServer';
 import type {SeedOrganization} from '../seed/accounts';
-import type {DayPlan} from '../seed/plan';
+import {
+  buildDayPlan,
+  buildWorkOrder,
+  type DayPlan,
+  type PlannedPackingOrder,
+  type PlannedStop,
+} from '../seed/plan';
+import {ORGANIZATION_CODE} from './contractClient';
 
-export interface RunningServer {
-  url: string;
-  stop(): Promise<void>;
-}
-
+/** Starts a server with a driver for each plan, and a disabled one named `disabled`. */
 type StartServer = (
-  organization: SeedOrganization,
   plansByUsername: Record<string, DayPlan>,
-) => Promise<RunningServer>;
+) => Promise<{url: string; stop(): Promise<void>}>;
 
-const startReal: StartServer = async (organization, plansByUsername) => {
+export const buildPlan = (
+  stops: PlannedStop[] = [],
+  packingOrders: PlannedPackingOrder[] = [],
+) => buildDayPlan({workOrders: [buildWorkOrder({stops})], packingOrders});
+
+const buildOrganization = (usernames: string[]): SeedOrganization => ({
+  code: ORGANIZATION_CODE,
+  name: 'Contract Freight',
+  dispatchPhone: '+1 312 555 0100',
+  drivers: [...usernames, 'disabled'].map(username => ({
+    username,
+    displayName: username,
+    vehicleId: 'Van 1',
+    isActive: username !== 'disabled',
+    purpose: 'Contract tests',
+  })),
+});
+
+const startRealServer: StartServer = async plansByUsername => {
+  const organization = buildOrganization(Object.keys(plansByUsername));
   const server = await startTestServer();
   const pool = createPool(server.command.environment.DATABASE_URL);
   const keys = await createOrganization(server.command, organization);
@@ -35,10 +56,14 @@ const startReal: StartServer = async (organization, plansByUsername) => {
   return server;
 };
 
-const startFake: StartServer = (organization, plansByUsername) =>
-  startFakeServer({port: 0, organizations: [organization], plansByUsername});
+const startInMemoryServer: StartServer = plansByUsername =>
+  startFakeServer({
+    port: 0,
+    organizations: [buildOrganization(Object.keys(plansByUsername))],
+    plansByUsername,
+  });
 
 export const SERVER_STARTERS = Object.entries({
-  real: startReal,
-  fake: startFake,
+  real: startRealServer,
+  fake: startInMemoryServer,
 });

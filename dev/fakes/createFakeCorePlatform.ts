@@ -25,10 +25,6 @@ interface FakeCorePlatformOptions {
   };
 }
 
-export type FakeCorePlatform = Awaited<
-  ReturnType<typeof createFakeCorePlatform>
->;
-
 /** Creates a `CorePlatform` for Node, with real HTTP and WebSocket connections to `serverUrl`. */
 export async function createFakeCorePlatform({
   serverUrl,

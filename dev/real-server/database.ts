@@ -7,7 +7,7 @@ const MAINTENANCE_DATABASE_NAME = 'postgres';
 const INVALID_CATALOG_NAME = '3D000';
 
 /** Returns `DATABASE_URL`, optionally with another database name. */
-export function getDatabaseUrl(databaseName?: string): string {
+function getDatabaseUrl(databaseName?: string): string {
   const url = new URL(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
   // Unlike SQLx, `pg` has no default user where USER is unset.
   url.username ||= process.env.PGUSER ?? userInfo().username;

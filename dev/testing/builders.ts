@@ -4,6 +4,7 @@ import type {
   ActionContext,
   ActionResult,
 } from '@/entities/work/model/action';
+import {isDraft} from '@/entities/work/model/selectors';
 import {recordAction} from '@/entities/work/model/transitions';
 import {createWorkState, type WorkState} from '@/entities/work/model/workState';
 import type {
@@ -17,7 +18,6 @@ import type {
   Stop,
   WorkOrder,
 } from '@/shared/api/types';
-import {isDraft} from '@/entities/work/model/selectors';
 
 // The default ids link the rows: one manifest, work order and stop, and one packing order.
 

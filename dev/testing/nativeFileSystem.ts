@@ -4,10 +4,7 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 
 /** The app container of one test file. Its space and accent exercise URI encoding. */
-export const containerDirectory = join(
-  tmpdir(),
-  `runsheet contáiner ${process.pid}`,
-);
+const containerDirectory = join(tmpdir(), `runsheet contáiner ${process.pid}`);
 export const documentDirectory = join(containerDirectory, 'Documents');
 export const cachesDirectory = join(containerDirectory, 'Caches');
 

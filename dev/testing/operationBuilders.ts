@@ -18,18 +18,19 @@ export function buildArrival(stopId = 'stop'): OutboxOperation {
 export function buildClose(
   status: 'completed' | 'partial' | 'refused',
   stopId = 'stop',
+  {receipt = buildReceiptInsert(), refusalReason = 'Damaged'} = {},
 ): OutboxOperation {
   const payload = {
     id: stopId,
     closed_at: TEST_TIME,
-    receipt: buildReceiptInsert(),
+    receipt,
   };
   return {
     table: 'stop',
     op: 'update',
     payload:
       status === 'refused'
-        ? {...payload, status, refusal_reason: 'Damaged'}
+        ? {...payload, status, refusal_reason: refusalReason}
         : {...payload, status},
   };
 }

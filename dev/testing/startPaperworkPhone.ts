@@ -18,7 +18,7 @@ import {waitUntil} from './waitUntil';
 
 const TARGET = {targetType: 'stop', targetId: 'stop'} as const;
 
-/** Starts a stubbed phone with a PDF worker. Its helpers act on the builders' default stop. */
+/** Starts a stubbed phone with a PDF worker. Its methods act on the builders' default stop. */
 export async function startPaperworkPhone(snapshot: Partial<Snapshot> = {}) {
   const phone = await startStubbedPhone(snapshot);
   const {work, fileRepository} = phone.getCore();
