@@ -87,7 +87,7 @@ impl Plan {
     }
 
     pub fn get_id(&self, pointer: &str) -> Uuid {
-        get_uuid(&self.get_value(pointer))
+        get_id(&self.get_value(pointer))
     }
 }
 
@@ -234,8 +234,4 @@ impl DispatchFixture {
 pub fn list_values(rows: &Value, key: &str) -> Vec<Value> {
     let rows = rows.as_array().unwrap();
     rows.iter().map(|row| row[key].clone()).collect()
-}
-
-pub fn get_uuid(row: &Value) -> Uuid {
-    get_string(row, "id").parse().unwrap()
 }

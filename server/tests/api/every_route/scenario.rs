@@ -43,7 +43,7 @@ impl Scenario {
 
         let file_ids = fixture.upload_document_files().await;
         let document = build_document(fixture.manifest.get_id(PICKUP), file_ids[0]);
-        let document_id = get_uuid(&document["payload"]);
+        let document_id = get_id(&document["payload"]);
         fixture.send_operations(&[document], "applied").await;
         fixture.work_pickup().await;
         let ping = build_ping(41.25, TIME);
@@ -55,7 +55,7 @@ impl Scenario {
                 .app
                 .create_driver(organization, MANAGED_USERNAME)
                 .await,
-            receipt_id: get_uuid(&fixture.get_stop(PICKUP).await["receipt"]),
+            receipt_id: get_id(&fixture.get_stop(PICKUP).await["receipt"]),
             fixture,
             packing_order,
             seats,

@@ -1,5 +1,6 @@
 use reqwest::{RequestBuilder, StatusCode};
 use serde_json::Value;
+use uuid::Uuid;
 
 pub trait RequestExt {
     /// Sends the request, asserts its status and returns its JSON body, or null if it has none.
@@ -34,4 +35,8 @@ pub fn get_string(object: &Value, key: &str) -> String {
         .as_str()
         .unwrap_or_else(|| panic!("{object} has no string {key}"))
         .to_owned()
+}
+
+pub fn get_id(row: &Value) -> Uuid {
+    get_string(row, "id").parse().unwrap()
 }

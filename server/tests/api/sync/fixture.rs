@@ -4,9 +4,20 @@ use sqlx::AssertSqlSafe;
 use uuid::Uuid;
 
 use super::operations::{build_document, build_items};
-use crate::support::{JPEG_BYTES, RequestExt, TestApp, TestDriver, TestOrganization, VEHICLE_ID};
+use crate::support::{
+    JPEG_BYTES, RequestExt, TestApp, TestDriver, TestOrganization, VEHICLE_ID, get_id,
+};
 
 pub const TODAY: &str = "2026-03-02";
+pub const PLAN_TABLES: [&str; 7] = [
+    "manifest",
+    "work_order",
+    "stop",
+    "piece",
+    "package_seat",
+    "packing_order",
+    "packing_line",
+];
 
 /// A signed-in driver with one empty work order on `TODAY`.
 #[derive(Clone)]
@@ -207,10 +218,6 @@ pub fn summarize_results(response: &Value) -> Vec<String> {
 
 pub fn list_ids(rows: &Value) -> Vec<Uuid> {
     rows.as_array().unwrap().iter().map(get_id).collect()
-}
-
-pub fn get_id(row: &Value) -> Uuid {
-    row["id"].as_str().unwrap().parse().unwrap()
 }
 
 /// Asserts that `row` has the fields of `expected`, whatever else it has.

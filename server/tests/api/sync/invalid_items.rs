@@ -2,9 +2,9 @@ use reqwest::StatusCode;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::fixture::{Fixture, get_id, summarize_results};
+use super::fixture::{Fixture, summarize_results};
 use super::operations::*;
-use crate::support::RequestExt;
+use crate::support::{RequestExt, get_id};
 
 /// Asserts that each of `operations` is rejected with `error_code`, and that nothing changes.
 pub async fn assert_rejected(fixture: &Fixture, operations: &[Value], error_code: &str) {

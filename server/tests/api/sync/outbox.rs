@@ -1,7 +1,8 @@
 use serde_json::json;
 
-use super::fixture::{Fixture, assert_fields, get_id, list_ids, summarize_results};
+use super::fixture::{Fixture, assert_fields, list_ids, summarize_results};
 use super::operations::*;
+use crate::support::get_id;
 
 #[tokio::test]
 async fn one_batch_closes_a_pickup_and_then_its_delivery() {

@@ -1,10 +1,10 @@
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::fixture::{Fixture, assert_fields, get_id};
+use super::fixture::{Fixture, assert_fields};
 use super::invalid_items::assert_rejected;
 use super::operations::*;
-use crate::support::{JPEG_BYTES, PDF_BYTES, SVG_BYTES};
+use crate::support::{JPEG_BYTES, PDF_BYTES, SVG_BYTES, get_id};
 
 async fn upload_signed_document(fixture: &Fixture, stop_id: Uuid) -> Value {
     let signature = json!({

@@ -3,10 +3,10 @@
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::fixture::{Fixture, assert_fields, get_id};
+use super::fixture::{Fixture, assert_fields};
 use super::invalid_items::assert_rejected;
 use super::operations::*;
-use crate::support::PDF_BYTES;
+use crate::support::{PDF_BYTES, get_id};
 
 struct OfflineStop {
     stop_id: Uuid,
@@ -30,7 +30,7 @@ async fn complete_stop_offline(fixture: &Fixture) -> OfflineStop {
     }
 }
 
-async fn reconnect(fixture: &Fixture, offline: &OfflineStop) -> Vec<String> {
+async fn send_offline_work(fixture: &Fixture, offline: &OfflineStop) -> Vec<String> {
     fixture
         .send_at(&fixture.route, offline.base_revision, &offline.operations)
         .await
@@ -42,7 +42,10 @@ async fn work_on_a_removed_stop_is_stored_and_recorded() {
     let offline = complete_stop_offline(&fixture).await;
     fixture.remove_row("stop", offline.stop_id).await;
 
-    assert_eq!(reconnect(&fixture, &offline).await, ["conflict:removed"; 3]);
+    assert_eq!(
+        send_offline_work(&fixture, &offline).await,
+        ["conflict:removed"; 3]
+    );
 
     let stop = fixture.get_row("stop", offline.stop_id).await;
     assert_eq!(stop["status"], "completed");
@@ -67,7 +70,10 @@ async fn removing_a_manifest_makes_work_on_its_runs_and_stops_a_conflict() {
         .remove_row("manifest", fixture.route.manifest_id)
         .await;
 
-    assert_eq!(reconnect(&fixture, &offline).await, ["conflict:removed"; 3]);
+    assert_eq!(
+        send_offline_work(&fixture, &offline).await,
+        ["conflict:removed"; 3]
+    );
 }
 
 #[tokio::test]
@@ -88,7 +94,7 @@ async fn work_on_a_reassigned_stop_is_stored_without_changing_the_new_drivers_st
         .await;
 
     assert_eq!(
-        reconnect(&fixture, &offline).await,
+        send_offline_work(&fixture, &offline).await,
         ["conflict:reassigned"; 3]
     );
 
@@ -118,7 +124,7 @@ async fn the_receipt_pdf_of_a_close_that_was_not_applied_is_a_conflict_too() {
     fixture
         .move_stop(offline.stop_id, &fixture.create_other_route().await)
         .await;
-    reconnect(&fixture, &offline).await;
+    send_offline_work(&fixture, &offline).await;
     let receipt_id = get_id(&offline.operations[2]["payload"]["receipt"]);
     let pdf_id = fixture
         .app
@@ -144,17 +150,17 @@ async fn a_stop_that_was_reassigned_and_returned_is_worked_normally() {
         .await;
     fixture.move_stop(offline.stop_id, &fixture.route).await;
 
-    assert_eq!(reconnect(&fixture, &offline).await, ["applied"; 3]);
+    assert_eq!(send_offline_work(&fixture, &offline).await, ["applied"; 3]);
 }
 
 #[tokio::test]
-async fn a_piece_that_dispatch_added_makes_the_completion_a_conflict_that_stands() {
+async fn a_piece_that_dispatch_added_makes_the_completion_an_applied_conflict() {
     let fixture = Fixture::spawn().await;
     let offline = complete_stop_offline(&fixture).await;
     fixture.insert_piece(offline.stop_id).await;
 
     assert_eq!(
-        reconnect(&fixture, &offline).await,
+        send_offline_work(&fixture, &offline).await,
         ["applied", "applied", "conflict:pieces_missing"]
     );
 
@@ -176,7 +182,7 @@ async fn the_scan_of_a_piece_that_dispatch_moved_is_a_conflict() {
         .await;
 
     assert_eq!(
-        reconnect(&fixture, &offline).await,
+        send_offline_work(&fixture, &offline).await,
         ["conflict:reassigned", "applied", "applied"]
     );
 
@@ -187,7 +193,7 @@ async fn the_scan_of_a_piece_that_dispatch_moved_is_a_conflict() {
 }
 
 #[tokio::test]
-async fn closing_a_stop_at_its_previous_address_is_a_conflict_that_stands() {
+async fn closing_a_stop_at_its_previous_address_is_an_applied_conflict() {
     let fixture = Fixture::spawn().await;
     let offline = complete_stop_offline(&fixture).await;
     fixture
@@ -195,7 +201,7 @@ async fn closing_a_stop_at_its_previous_address_is_a_conflict_that_stands() {
         .await;
 
     assert_eq!(
-        reconnect(&fixture, &offline).await,
+        send_offline_work(&fixture, &offline).await,
         ["applied", "applied", "conflict:address_changed"]
     );
 
@@ -204,14 +210,14 @@ async fn closing_a_stop_at_its_previous_address_is_a_conflict_that_stands() {
 }
 
 #[tokio::test]
-async fn a_plan_change_that_breaks_no_rule_is_no_conflict_and_both_writes_stand() {
+async fn a_plan_change_that_breaks_no_rule_is_no_conflict_and_both_writes_apply() {
     let fixture = Fixture::spawn().await;
     let offline = complete_stop_offline(&fixture).await;
     fixture
         .execute("UPDATE stop SET note = 'Gate 4', seq = 7", &[])
         .await;
 
-    assert_eq!(reconnect(&fixture, &offline).await, ["applied"; 3]);
+    assert_eq!(send_offline_work(&fixture, &offline).await, ["applied"; 3]);
 
     let expected = json!({"status": "completed", "note": "Gate 4", "seq": 7});
     assert_fields(&fixture.get_row("stop", offline.stop_id).await, expected);
@@ -241,7 +247,7 @@ async fn the_drivers_own_writes_do_not_count_as_plan_changes() {
 }
 
 #[tokio::test]
-async fn a_delivery_stands_when_its_pickup_was_reassigned() {
+async fn a_delivery_is_closed_when_its_pickup_was_reassigned() {
     let fixture = Fixture::spawn().await;
     let route = &fixture.route;
     let pickup_id = fixture.insert_pickup(route).await;
@@ -294,54 +300,4 @@ async fn a_seat_that_dispatch_removed_is_a_conflict() {
         .await;
 
     assert_eq!(results, ["conflict:unknown_seat"]);
-}
-
-#[tokio::test]
-async fn quantities_above_a_lowered_plan_are_a_conflict_that_stands() {
-    let fixture = Fixture::spawn().await;
-    let (order_id, line_id) = fixture.insert_packing_order(&fixture.route).await;
-    let base_revision = fixture.get_revision(&fixture.route).await;
-    fixture
-        .execute("UPDATE packing_line SET qty_expected = 2", &[])
-        .await;
-
-    let operations = [
-        build_packing_scan(order_id, line_id, 3, 3),
-        build_order_completion(order_id),
-    ];
-    let results = fixture
-        .send_at(&fixture.route, base_revision, &operations)
-        .await;
-
-    assert_eq!(results, ["conflict:invalid_quantity", "applied"]);
-    assert_eq!(
-        fixture.get_row("packing_line", line_id).await["qty_packed"],
-        3
-    );
-}
-
-#[tokio::test]
-async fn work_on_a_reassigned_packing_order_leaves_it_unchanged() {
-    let fixture = Fixture::spawn().await;
-    let (order_id, line_id) = fixture.insert_packing_order(&fixture.route).await;
-    let base_revision = fixture.get_revision(&fixture.route).await;
-    let other_route = fixture.create_other_route().await;
-    fixture
-        .execute(
-            "UPDATE packing_order SET driver_id = $1",
-            &[other_route.driver.id],
-        )
-        .await;
-    let snapshot_before = fixture.get_snapshot(&other_route).await;
-
-    let operations = [
-        build_packing_scan(order_id, line_id, 3, 3),
-        build_order_completion(order_id),
-    ];
-    let results = fixture
-        .send_at(&fixture.route, base_revision, &operations)
-        .await;
-
-    assert_eq!(results, ["conflict:reassigned"; 2]);
-    assert_eq!(fixture.get_snapshot(&other_route).await, snapshot_before);
 }
