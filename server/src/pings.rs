@@ -12,7 +12,7 @@ use crate::auth::AuthenticatedDriver;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::JsonBody;
 use crate::limits::{MAX_PING_BODY_BYTES, MAX_PINGS};
-use crate::validation::{check_position, check_time};
+use crate::validation::{check_count, check_position, check_time};
 
 #[derive(Serialize, Deserialize, ToSchema)]
 #[serde(deny_unknown_fields)]
@@ -49,11 +49,7 @@ pub async fn store_pings(
     driver: AuthenticatedDriver,
     JsonBody(PingRequest { pings }): JsonBody<PingRequest, MAX_PING_BODY_BYTES>,
 ) -> ApiResult<web::Json<PingResponse>> {
-    if pings.len() > MAX_PINGS {
-        return Err(ApiError::LimitExceeded(format!(
-            "pings: exceeds the limit of {MAX_PINGS} pings"
-        )));
-    }
+    check_count("pings", pings.len(), MAX_PINGS, "pings")?;
     for (index, ping) in pings.iter().enumerate() {
         validate_ping(&format!("pings[{index}]"), ping)?;
     }

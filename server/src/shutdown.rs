@@ -1,6 +1,6 @@
 //! Graceful shutdown.
 //!
-//! A pooled database connection dies with the Actix worker that opened it, and Actix stops each
+//! A pooled database connection closes with the Actix worker that opened it, and Actix stops each
 //! worker as soon as that worker is idle. So requests are drained before any worker is stopped.
 
 use std::time::Duration;

@@ -3,13 +3,17 @@ use chrono::{DateTime, Datelike, Timelike, Utc};
 use crate::error::{ApiError, ApiResult};
 use crate::limits::{MAX_NAME_LENGTH, YEAR_RANGE};
 
-pub fn check_max_length(field: &str, value: &str, max_length: usize) -> ApiResult<()> {
-    if value.chars().count() > max_length {
+pub fn check_count(field: &str, count: usize, max_count: usize, noun: &str) -> ApiResult<()> {
+    if count > max_count {
         return Err(ApiError::LimitExceeded(format!(
-            "{field}: exceeds the limit of {max_length} characters"
+            "{field}: exceeds the limit of {max_count} {noun}"
         )));
     }
     Ok(())
+}
+
+pub fn check_max_length(field: &str, value: &str, max_length: usize) -> ApiResult<()> {
+    check_count(field, value.chars().count(), max_length, "characters")
 }
 
 pub fn check_no_control_characters(field: &str, value: &str) -> ApiResult<()> {

@@ -157,7 +157,7 @@ fn format_time(time: DateTime<Utc>) -> String {
     time.format("%Y-%m-%d %H:%M UTC").to_string()
 }
 
-/// Keeps users' text from posing as a header or as another line of the body.
+/// Prevents users' text from injecting a header or another line of the body.
 fn to_single_line(text: &str) -> String {
     let words = text.split(|character: char| character.is_whitespace() || character.is_control());
     words

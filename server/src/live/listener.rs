@@ -33,13 +33,13 @@ pub async fn notify_drivers(connection: &mut PgConnection, driver_ids: &[Uuid]) 
 
 pub async fn run_listener(pool: &PgPool, hub: &Hub) {
     loop {
-        let Err(error) = listen(pool, hub).await;
+        let Err(error) = receive_notifications(pool, hub).await;
         tracing::warn!("the notification listener is disconnected: {error:#}");
         sleep(RETRY_DELAY).await;
     }
 }
 
-async fn listen(pool: &PgPool, hub: &Hub) -> Result<Infallible> {
+async fn receive_notifications(pool: &PgPool, hub: &Hub) -> Result<Infallible> {
     // The listener never returns its connection, so it does not take one from the requests' pool.
     let listener_pool = PgPoolOptions::new()
         .max_connections(1)

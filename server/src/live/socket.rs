@@ -1,4 +1,4 @@
-//! The life of one WebSocket: authenticate, then relay its driver's updates.
+//! One WebSocket: it authenticates, then relays its driver's updates.
 
 use std::convert::Infallible;
 use std::time::Duration;
@@ -59,15 +59,15 @@ impl Socket {
     }
 
     async fn serve(&mut self) -> SocketResult<Infallible> {
-        let ClientMessage::Authenticate { access_token } = self.receive().await? else {
+        let ClientMessage::Authenticate { access_token } = self.receive_message().await? else {
             return Err(INVALID_TOKEN);
         };
         let mut subscription = self.authenticate(&access_token).await?;
         loop {
             let token_lifetime = subscription.driver.token_expires_at - Utc::now();
             tokio::select! {
-                message = self.receive() => match message? {
-                    ClientMessage::Ping => self.send(&ServerMessage::Pong).await?,
+                message = self.receive_message() => match message? {
+                    ClientMessage::Ping => self.send_message(&ServerMessage::Pong).await?,
                     ClientMessage::Authenticate { access_token } => {
                         subscription = self.authenticate(&access_token).await?;
                     }
@@ -84,7 +84,8 @@ impl Socket {
             .map_err(|_| CloseCode::Again)?
             .map_err(get_close_code)?;
         let revision = subscription.revision;
-        self.send(&ServerMessage::Ready { revision }).await?;
+        self.send_message(&ServerMessage::Ready { revision })
+            .await?;
         Ok(subscription)
     }
 
@@ -120,7 +121,7 @@ impl Socket {
         if revision > from_revision {
             subscription.revision = revision;
             let rows = rows.as_deref().filter(|_| revision == from_revision + 1);
-            self.send(&ServerMessage::ManifestChanged {
+            self.send_message(&ServerMessage::ManifestChanged {
                 from_revision,
                 revision,
                 rows,
@@ -130,7 +131,7 @@ impl Socket {
         Ok(())
     }
 
-    async fn receive(&mut self) -> SocketResult<ClientMessage> {
+    async fn receive_message(&mut self) -> SocketResult<ClientMessage> {
         loop {
             let received = timeout_at(self.receive_deadline, self.stream.recv()).await;
             match received.map_err(|_| CloseCode::Away)? {
@@ -149,7 +150,7 @@ impl Socket {
         }
     }
 
-    async fn send(&mut self, message: &ServerMessage<'_>) -> SocketResult<()> {
+    async fn send_message(&mut self, message: &ServerMessage<'_>) -> SocketResult<()> {
         let text = serde_json::to_string(message).map_err(|_| CloseCode::Error)?;
         finish_send(self.session.text(text)).await
     }

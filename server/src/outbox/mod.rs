@@ -21,12 +21,12 @@ use utoipa::ToSchema;
 
 use self::batch::commit_batch;
 use self::item::{OutboxItem, ReceivedItem};
-pub use self::outcome::OutboxErrorCode;
 use self::outcome::{OutboxResult, Rejection};
 use crate::auth::AuthenticatedDriver;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::JsonBody;
 use crate::limits::{MAX_OUTBOX_BODY_BYTES, MAX_OUTBOX_ITEMS};
+use crate::validation::check_count;
 
 #[derive(Deserialize, ToSchema)]
 #[serde(deny_unknown_fields)]
@@ -61,11 +61,7 @@ pub async fn apply_outbox(
     driver: AuthenticatedDriver,
     JsonBody(request): JsonBody<OutboxRequest, MAX_OUTBOX_BODY_BYTES>,
 ) -> ApiResult<web::Json<OutboxResponse>> {
-    if request.items.len() > MAX_OUTBOX_ITEMS {
-        return Err(ApiError::LimitExceeded(format!(
-            "items: exceeds the limit of {MAX_OUTBOX_ITEMS} items"
-        )));
-    }
+    check_count("items", request.items.len(), MAX_OUTBOX_ITEMS, "items")?;
     let items = request.items.iter();
     let items: Vec<_> = items.map(|json| ReceivedItem::parse(json.get())).collect();
 

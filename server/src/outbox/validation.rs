@@ -11,7 +11,7 @@ use super::payloads::{
 use crate::error::ApiError;
 use crate::limits::{MAX_CODE_LENGTH, MAX_DOCUMENT_PAGES, MAX_NOTE_LENGTH, MIN_REASON_LENGTH};
 use crate::snapshot::rows::PaperworkDoc;
-use crate::validation::{check_max_length, check_position, check_time};
+use crate::validation::{check_count, check_max_length, check_position, check_time};
 use crate::work::{ReceiptLineStatus, ScanResult, SignatureBox, TargetType, UploadState};
 
 /// Allows for rounding in a box that was dragged against the edge of the page.
@@ -183,12 +183,12 @@ fn validate_packing_order_update(update: &PackingOrderUpdate) -> Validation {
 }
 
 fn validate_document(document: &PaperworkDoc) -> Validation {
-    if document.page_paths.len() > MAX_DOCUMENT_PAGES {
-        return Err(Rejection::new(
-            OutboxErrorCode::LimitExceeded,
-            format!("page_paths: exceeds the limit of {MAX_DOCUMENT_PAGES} pages"),
-        ));
-    }
+    check_count(
+        "page_paths",
+        document.page_paths.len(),
+        MAX_DOCUMENT_PAGES,
+        "pages",
+    )?;
     if document.stop_id.is_some() == document.packing_order_id.is_some() {
         return Err(Rejection::invalid(
             "exactly one of stop_id and packing_order_id is required",

@@ -37,15 +37,6 @@ fn reject_field(field: &str, reason: &str) -> ApiError {
     ApiError::InvalidRequest(format!("{field}: {reason}"))
 }
 
-pub fn check_count(field: &str, count: usize, max_count: usize, noun: &str) -> ApiResult<()> {
-    if count > max_count {
-        return Err(ApiError::LimitExceeded(format!(
-            "{field}: exceeds the limit of {max_count} {noun}"
-        )));
-    }
-    Ok(())
-}
-
 pub fn parse_quantity(field: &str, value: i32) -> ApiResult<i32> {
     if value < 0 {
         return Err(reject_field(field, "must not be negative"));

@@ -6,15 +6,15 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::fields::{
-    FieldPath, check_count, parse_code, parse_coordinates, parse_date, parse_line, parse_quantity,
-    parse_text, parse_time,
+    FieldPath, parse_code, parse_coordinates, parse_date, parse_line, parse_quantity, parse_text,
+    parse_time,
 };
 use super::ids::PlanIds;
 use crate::error::ApiResult;
 use crate::limits::{
     MAX_MANIFEST_PIECES, MAX_MANIFEST_STOPS, MAX_MANIFEST_WORK_ORDERS, MAX_STOP_PIECES,
 };
-use crate::validation::parse_name;
+use crate::validation::{check_count, parse_name};
 use crate::work::{ManifestStatus, StopKind, WorkOrderKind};
 
 #[derive(Deserialize, ToSchema)]

@@ -5,16 +5,14 @@ use sqlx::{PgConnection, PgPool};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::fields::{
-    FieldPath, check_count, normalize_code, parse_code, parse_quantity, parse_text,
-};
+use super::fields::{FieldPath, normalize_code, parse_code, parse_quantity, parse_text};
 use super::ids::{PlanIds, reject_id};
 use super::{PlanResponse, begin_plan_transaction, check_driver};
 use crate::auth::DispatchKey;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::JsonBody;
 use crate::limits::{MAX_PACKING_LINES, MAX_PLAN_BODY_BYTES};
-use crate::validation::parse_name;
+use crate::validation::{check_count, parse_name};
 
 #[derive(Deserialize, ToSchema)]
 #[serde(deny_unknown_fields)]

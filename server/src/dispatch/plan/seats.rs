@@ -5,14 +5,14 @@ use sqlx::types::Json;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::fields::{FieldPath, check_count, parse_quantity};
+use super::fields::{FieldPath, parse_quantity};
 use super::ids::PlanIds;
 use super::{PlanResponse, begin_plan_transaction};
 use crate::auth::DispatchKey;
 use crate::error::ApiResult;
 use crate::extract::JsonBody;
 use crate::limits::{MAX_PLAN_BODY_BYTES, MAX_VEHICLE_SEATS};
-use crate::validation::parse_name;
+use crate::validation::{check_count, parse_name};
 
 #[derive(Deserialize, ToSchema)]
 #[serde(deny_unknown_fields)]

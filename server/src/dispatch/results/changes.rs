@@ -6,13 +6,13 @@ use sqlx::PgPool;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::begin_snapshot;
 use super::packing_order::{PackingOrderResult, load_packing_orders};
 use super::stop::{StopResult, load_stops};
 use super::work_order::{WorkOrderResult, load_work_orders};
 use crate::auth::DispatchKey;
 use crate::error::ApiResult;
 use crate::pagination::{Page, PageQuery};
+use crate::snapshot::begin_consistent_read;
 
 #[derive(Serialize, ToSchema)]
 struct ResultChange {
@@ -46,7 +46,7 @@ pub async fn list_results(
     query: web::Query<PageQuery>,
 ) -> ApiResult<web::Json<Page<ResultChange>>> {
     let fetch_limit = query.get_fetch_limit()?;
-    let mut snapshot = begin_snapshot(&pool).await?;
+    let mut transaction = begin_consistent_read(&pool).await?;
     let changes = sqlx::query!(
         "SELECT result_type, result_id, sequence FROM result_change
          WHERE org_id = $1 AND sequence > $2
@@ -57,7 +57,7 @@ pub async fn list_results(
         query.parse_cursor::<i64>()?.unwrap_or_default(),
         fetch_limit,
     )
-    .fetch_all(&mut *snapshot)
+    .fetch_all(&mut *transaction)
     .await?;
     let list_ids = |result_type: &str| -> Vec<Uuid> {
         let changes = changes.iter();
@@ -68,13 +68,15 @@ pub async fn list_results(
     };
 
     let mut results = HashMap::new();
-    for order in load_work_orders(&mut snapshot, key.org_id, &list_ids("work_order")).await? {
+    for order in load_work_orders(&mut transaction, key.org_id, &list_ids("work_order")).await? {
         results.insert(("work_order", order.id), WorkResult::WorkOrder(order));
     }
-    for stop in load_stops(&mut snapshot, key.org_id, &list_ids("stop")).await? {
+    for stop in load_stops(&mut transaction, key.org_id, &list_ids("stop")).await? {
         results.insert(("stop", stop.summary.id), WorkResult::Stop(stop));
     }
-    for order in load_packing_orders(&mut snapshot, key.org_id, &list_ids("packing_order")).await? {
+    for order in
+        load_packing_orders(&mut transaction, key.org_id, &list_ids("packing_order")).await?
+    {
         results.insert(("packing_order", order.id), WorkResult::PackingOrder(order));
     }
 

@@ -5,13 +5,13 @@ use sqlx::PgPool;
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
-use super::begin_snapshot;
 use super::stop::{StopResult, load_stops};
 use super::work_order::{WorkOrderResult, load_work_orders};
 use crate::auth::DispatchKey;
 use crate::dispatch::plan::parse_date;
 use crate::error::{ApiError, ApiResult};
 use crate::pagination::{Page, PageQuery};
+use crate::snapshot::begin_consistent_read;
 use crate::work::ManifestStatus;
 
 #[derive(Serialize, ToSchema)]
@@ -86,7 +86,7 @@ pub async fn get_manifest_result(
     pool: web::Data<PgPool>,
     id: web::Path<Uuid>,
 ) -> ApiResult<web::Json<ManifestResult>> {
-    let mut snapshot = begin_snapshot(&pool).await?;
+    let mut transaction = begin_consistent_read(&pool).await?;
     let manifest = sqlx::query_as!(
         ManifestSummary,
         r#"SELECT id, driver_id, date, status AS "status: _", removed_at
@@ -94,7 +94,7 @@ pub async fn get_manifest_result(
         key.org_id,
         *id,
     )
-    .fetch_optional(&mut *snapshot)
+    .fetch_optional(&mut *transaction)
     .await?
     .ok_or(ApiError::NotFound("manifest"))?;
     let children = sqlx::query!(
@@ -105,11 +105,12 @@ pub async fn get_manifest_result(
                ) AS "stop_ids!""#,
         *id,
     )
-    .fetch_one(&mut *snapshot)
+    .fetch_one(&mut *transaction)
     .await?;
     Ok(web::Json(ManifestResult {
         summary: manifest,
-        work_orders: load_work_orders(&mut snapshot, key.org_id, &children.work_order_ids).await?,
-        stops: load_stops(&mut snapshot, key.org_id, &children.stop_ids).await?,
+        work_orders: load_work_orders(&mut transaction, key.org_id, &children.work_order_ids)
+            .await?,
+        stops: load_stops(&mut transaction, key.org_id, &children.stop_ids).await?,
     }))
 }

@@ -1,4 +1,6 @@
 //! What drivers did, for dispatch. Removed rows stay readable, since they may hold a driver's work.
+//!
+//! A result is read in one transaction, so that it never shows a closed stop without its receipt.
 
 mod changes;
 mod manifest;
@@ -10,11 +12,8 @@ mod work_order;
 
 use std::collections::HashMap;
 
-use sqlx::{PgPool, PgTransaction};
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
-
-use crate::error::ApiResult;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
@@ -25,13 +24,6 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .service(packing_order::get_packing_order_result)
         .service(review::list_conflicts)
         .service(review::list_rejections);
-}
-
-/// A result takes several queries, and must not show a closed stop without its receipt.
-async fn begin_snapshot(pool: &PgPool) -> ApiResult<PgTransaction<'static>> {
-    Ok(pool
-        .begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY")
-        .await?)
 }
 
 fn group_by_id<T>(rows: Vec<T>, get_id: impl Fn(&T) -> Uuid) -> HashMap<Uuid, Vec<T>> {

@@ -5,10 +5,11 @@ use sqlx::{PgConnection, PgPool};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::group_by_id;
 use super::paperwork::{DocumentResult, ReceiptResult, load_documents, load_receipts};
-use super::{begin_snapshot, group_by_id};
 use crate::auth::DispatchKey;
 use crate::error::{ApiError, ApiResult};
+use crate::snapshot::begin_consistent_read;
 use crate::work::{PackingOrderStatus, TargetType};
 
 #[derive(Serialize, ToSchema)]
@@ -55,8 +56,8 @@ pub async fn get_packing_order_result(
     pool: web::Data<PgPool>,
     id: web::Path<Uuid>,
 ) -> ApiResult<web::Json<PackingOrderResult>> {
-    let mut snapshot = begin_snapshot(&pool).await?;
-    let mut orders = load_packing_orders(&mut snapshot, key.org_id, &[*id]).await?;
+    let mut transaction = begin_consistent_read(&pool).await?;
+    let mut orders = load_packing_orders(&mut transaction, key.org_id, &[*id]).await?;
     let order = orders.pop().ok_or(ApiError::NotFound("packing order"))?;
     Ok(web::Json(order))
 }

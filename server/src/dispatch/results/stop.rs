@@ -5,10 +5,11 @@ use sqlx::{PgConnection, PgPool};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::group_by_id;
 use super::paperwork::{DocumentResult, ReceiptResult, load_documents, load_receipts};
-use super::{begin_snapshot, group_by_id};
 use crate::auth::DispatchKey;
 use crate::error::{ApiError, ApiResult};
+use crate::snapshot::begin_consistent_read;
 use crate::work::{StopKind, StopStatus, TargetType};
 
 #[derive(Serialize, ToSchema)]
@@ -82,8 +83,10 @@ pub async fn get_stop_result(
     pool: web::Data<PgPool>,
     id: web::Path<Uuid>,
 ) -> ApiResult<web::Json<StopResult>> {
-    let mut snapshot = begin_snapshot(&pool).await?;
-    let stop = load_stops(&mut snapshot, key.org_id, &[*id]).await?.pop();
+    let mut transaction = begin_consistent_read(&pool).await?;
+    let stop = load_stops(&mut transaction, key.org_id, &[*id])
+        .await?
+        .pop();
     stop.map(web::Json).ok_or(ApiError::NotFound("stop"))
 }
 
