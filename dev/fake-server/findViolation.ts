@@ -1,5 +1,6 @@
+import {findCompletionError} from '@/entities/packing-order/model/orderActions';
 import {findCloseError} from '@/entities/stop/model/closeStop';
-import {isTargetOpen, listPackingLines} from '@/entities/work/model/selectors';
+import {isTargetOpen} from '@/entities/work/model/selectors';
 import type {WorkState} from '@/entities/work/model/workState';
 import type {
   OutboxErrorCode,
@@ -7,7 +8,6 @@ import type {
   PackingLineUpdate,
   StopUpdate,
 } from '@/shared/api/types';
-import {isValidReason} from '@/shared/lib/userText';
 
 function findStopViolation(
   state: WorkState,
@@ -59,12 +59,7 @@ export function findViolation(
     return findQuantityViolation(state, payload.packing_line);
   }
   if (table === 'packing_order' && payload.status === 'completed') {
-    const isShort = listPackingLines(state, subjectId).some(
-      line => line.qty_packed < line.qty_expected,
-    );
-    return isShort && !isValidReason(payload.short_pack_reason ?? '')
-      ? 'reason_required'
-      : null;
+    return findCompletionError(state, subjectId, payload.short_pack_reason);
   }
   return state.stops.get(subjectId)?.status === 'held' ? 'stop_held' : null;
 }

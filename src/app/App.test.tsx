@@ -16,7 +16,7 @@ async function createPlatform() {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('offers a retry after a start-up failure', async () => {
+test('offers a retry after a start-up failure', async () => {
   jest.spyOn(console, 'error').mockImplementation();
   const createPlatformOnRetry = jest
     .fn(createPlatform)
@@ -29,7 +29,7 @@ it('offers a retry after a start-up failure', async () => {
   expect(await screen.findByRole('button', {name: 'Sign in'})).toBeTruthy();
 });
 
-it('reuses the platform when the root view mounts again', async () => {
+test('reuses the platform when the root view mounts again', async () => {
   const createTrackedPlatform = jest.fn(createPlatform);
   await render(<App createPlatform={createTrackedPlatform} />);
   await screen.findByText('Sign in');
@@ -41,7 +41,7 @@ it('reuses the platform when the root view mounts again', async () => {
   expect(createTrackedPlatform).toHaveBeenCalledTimes(1);
 });
 
-it('offers a retry after a render error', async () => {
+test('offers a retry after a render error', async () => {
   jest.spyOn(console, 'error').mockImplementation();
   let shouldThrow = true;
   function FaultyScreen() {
@@ -62,7 +62,7 @@ it('offers a retry after a render error', async () => {
   expect(screen.getByText('Recovered')).toBeTruthy();
 });
 
-it('offers a new sign-in when the stored session cannot be read', async () => {
+test('offers a new sign-in when the stored session cannot be read', async () => {
   jest.spyOn(console, 'error').mockImplementation();
   const platform = await createPlatform();
   await platform.secureStorage.writeSecret('not JSON');

@@ -8,7 +8,6 @@ import {TabBar} from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-// Tab order: Manifest, PackingOrders, Receipts, Settings.
 export function TabNavigator() {
   return (
     <Tab.Navigator

@@ -56,7 +56,7 @@ export async function startDriverCore({
     pingQueue,
     getNotification,
   });
-  const cleanUp = fileRepository
+  const fileCleanup = fileRepository
     .deleteUnreferencedFiles(listReferencedFileIds(work.store.getState()))
     .catch((error: unknown) =>
       console.warn('Unreferenced files were not deleted', error),
@@ -76,7 +76,7 @@ export async function startDriverCore({
     locationTracker.stop();
     pingQueue.stop();
     // The next sign-in may restore archived files to the paths that the clean-up deletes.
-    await Promise.all([work.close(), cleanUp]);
+    await Promise.all([work.close(), fileCleanup]);
   }
 
   return {work, fileRepository, locationTracker, syncEngine, stop};

@@ -16,7 +16,7 @@ function buildFormatter({
 const createLocalTime = (hours, minutes) =>
   new Date(2027, 0, 11, hours, minutes);
 
-it.each([
+test.each([
   [0, '0:00'],
   [2, '0:02'],
   [64, '1:04'],
@@ -25,7 +25,7 @@ it.each([
   expect(formatDuration(minutes)).toBe(expected);
 });
 
-it.each([
+test.each([
   [false, '3:05 PM'],
   [true, '15:05'],
 ])('formats a time with is24Hour %s as %s', (is24Hour, expected) => {
@@ -34,7 +34,7 @@ it.each([
   );
 });
 
-it.each([
+test.each([
   [10, '9:30–10:30 AM'],
   [13, '9:30 AM–1:30 PM'],
 ])('formats a range that ends at hour %i as %s', (endHour, expected) => {
@@ -46,20 +46,20 @@ it.each([
   ).toBe(expected);
 });
 
-it.each([
+test.each([
   ['en', 'Mon, Jan 11'],
   ['es', 'Lun. 11 ene'],
 ])('formats a local date in %s as %s', (language, expected) => {
   expect(buildFormatter({language}).formatDay('2027-01-11')).toBe(expected);
 });
 
-it('includes the UTC offset in a timestamp', () => {
+test('includes the UTC offset in a timestamp', () => {
   expect(buildFormatter().formatTimestamp(createLocalTime(9, 41))).toMatch(
     /^Jan 11, 2027, 9:41 AM \(UTC[+-]\d\d:\d\d\)$/,
   );
 });
 
-it.each([
+test.each([
   [644, {isMetric: true}, '640 m'],
   [998, {isMetric: true}, '1.0 km'],
   [12_400, {isMetric: true}, '12 km'],

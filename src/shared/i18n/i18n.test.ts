@@ -2,7 +2,7 @@ import * as en from './en';
 import * as es from './es';
 import {resolveLanguage} from './language';
 
-it.each([
+test.each([
   ['system', ['fr-CA', 'es-MX', 'en-US'], 'es'],
   ['system', ['fr-CA'], 'en'],
   ['en', ['es-MX'], 'en'],
@@ -24,6 +24,6 @@ function listPlaceholders(resource) {
       );
 }
 
-it('has the same keys and placeholders in Spanish as in English', () => {
+test('has the same keys and placeholders in Spanish as in English', () => {
   expect(listPlaceholders(es)).toEqual(listPlaceholders(en));
 });

@@ -3,8 +3,6 @@ import type {Clock, Unsubscribe} from '@/shared/platform';
 const RETRY_DELAYS_MS = [5_000, 30_000, 120_000];
 const MAX_RETRY_DELAY_MS = 300_000;
 
-export type RetryLoop = ReturnType<typeof createRetryLoop>;
-
 /** Runs `task` on request, never two at once, and again after each failure: 5 s, 30 s, 2 min, then every 5 min. */
 export function createRetryLoop(clock: Clock, task: () => Promise<void>) {
   let currentRun: Promise<void> | null = null;
@@ -30,7 +28,7 @@ export function createRetryLoop(clock: Clock, task: () => Promise<void>) {
         await task();
         failureCount = 0;
       } catch {
-        // A reconnect during a doomed attempt must not wait for that attempt's backoff.
+        // A reconnect during a failing attempt must not wait for that attempt's backoff.
         if (!isBackoffSkipped && !isStopped) {
           startBackoff();
           break;

@@ -22,7 +22,8 @@ export type StackParams = {
   /** The photo replaces `documentId` when it is present. */
   PhotoCapture: TargetParams & {documentId?: string};
   Document: {documentId: string};
-  PdfViewer: {source: 'document' | 'receipt'; id: string};
+  /** `id` is a document's or a receipt's. */
+  PdfViewer: {id: string};
   SyncQueue: undefined;
 };
 

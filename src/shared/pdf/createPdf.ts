@@ -4,7 +4,7 @@ import {fitRectangle, type Rectangle, type Size} from './geometry';
 import type {JpegImage, Layer} from './renderPdf';
 import {layoutText} from './textLayout';
 
-export interface PdfSignature {
+interface PdfSignature {
   pageIndex: number;
   drawing: Drawing;
   /** Fractions of the upright page. */

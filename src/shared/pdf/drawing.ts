@@ -19,7 +19,7 @@ export interface RectangleElement extends Rectangle {
 }
 
 /** `pathData` must not contain `Q` segments, which pdf-lib draws with the wrong curvature. */
-export interface PathElement {
+interface PathElement {
   type: 'path';
   pathData: string;
   strokeWidth: number;

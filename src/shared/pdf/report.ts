@@ -1,7 +1,7 @@
+import {PAGE_PADDING} from './createPdf';
 import {printColors, type Drawing, type DrawingElement} from './drawing';
 import type {PrintFonts} from './fonts';
 import type {Rectangle, Size} from './geometry';
-import {PAGE_PADDING} from './createPdf';
 import {
   layoutBanner,
   layoutFields,

@@ -5,7 +5,7 @@ export interface TextStyle {
   fontSize: number;
   weight?: FontWeight;
   color?: string;
-  align?: 'left' | 'right' | 'center';
+  align?: 'right';
   /** Text past this many lines is replaced by an ellipsis. */
   maxLineCount?: number;
 }
@@ -20,7 +20,6 @@ export const LINE_HEIGHT_RATIO = 1.4;
 
 const REPLACEMENT_CHARACTER = '\uFFFD';
 const ELLIPSIS = '…';
-const ALIGNMENT_FACTORS = {left: 0, center: 0.5, right: 1};
 const INVISIBLE_PATTERN = /[\p{Cf}\uFE00-\uFE0F]/gu;
 const SEPARATOR_PATTERN = /[\s\p{Cc}]+/gu;
 
@@ -90,7 +89,7 @@ export function layoutText(
     const freeWidth = frame.width - measureCharacters(line, font) * fontSize;
     return {
       type: 'text',
-      x: frame.x + freeWidth * ALIGNMENT_FACTORS[style.align ?? 'left'],
+      x: style.align === 'right' ? frame.x + freeWidth : frame.x,
       y: frame.y + fontSize * (1 + lineIndex * LINE_HEIGHT_RATIO),
       text: line.join(''),
       fontSize,

@@ -9,7 +9,7 @@ async function launchWith(storage) {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('restores a changed preference at the next launch', async () => {
+test('restores a changed preference at the next launch', async () => {
   const storage = createFakeSettingsStorage();
   (await launchWith(storage)).updatePreferences({appearance: 'dark'});
 
@@ -18,7 +18,7 @@ it('restores a changed preference at the next launch', async () => {
   expect(usePreferences.getState().appearance).toBe('dark');
 });
 
-it('starts with the defaults when the stored value is corrupt', async () => {
+test('starts with the defaults when the stored value is corrupt', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
   const storage = createFakeSettingsStorage();
   await storage.writeSetting('preferences', '{"appear');

@@ -32,15 +32,18 @@ describe.each([
   ['light', lightTheme.colors],
   ['dark', darkTheme.colors],
 ])('%s colors', (_name, colors) => {
-  it.each(textPairs)('%s on %s reaches 4.5:1', (foreground, background) => {
+  test.each(textPairs)('%s on %s reaches 4.5:1', (foreground, background) => {
     expect(
       computeContrast(colors[foreground], colors[background]),
     ).toBeGreaterThanOrEqual(4.5);
   });
 
-  it.each(['page', 'card'])('a field border on %s reaches 3:1', background => {
-    expect(
-      computeContrast(colors.fieldBorder, colors[background]),
-    ).toBeGreaterThanOrEqual(3);
-  });
+  test.each(['page', 'card'])(
+    'a field border on %s reaches 3:1',
+    background => {
+      expect(
+        computeContrast(colors.fieldBorder, colors[background]),
+      ).toBeGreaterThanOrEqual(3);
+    },
+  );
 });

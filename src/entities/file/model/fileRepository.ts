@@ -14,8 +14,6 @@ import {
   type StoredFile,
 } from './storedFile';
 
-export class FileTooLargeError extends Error {}
-
 interface FileRepositoryDependencies {
   database: Database;
   files: FileStorage;
@@ -62,7 +60,7 @@ export async function openFileRepository({
     const sizeBytes = (await files.getSizeBytes(path)) ?? 0;
     if (sizeBytes > MAX_FILE_BYTES) {
       await files.deletePath(path);
-      throw new FileTooLargeError(
+      throw new Error(
         `File of ${sizeBytes} bytes exceeds the limit of ${MAX_FILE_BYTES}`,
       );
     }

@@ -18,7 +18,7 @@ function subscribeToAppState(listener: () => void) {
   return () => subscription.remove();
 }
 
-/** Keeps a recent fix at hand while the calling screen is mounted. Only a run may track in the background. */
+/** Keeps a recent fix available while the calling screen is mounted. Only a run may track in the background. */
 export function usePositionWatch(): void {
   const tracker = useLocationTracker();
   const isInBackground = useSyncExternalStore(

@@ -46,7 +46,8 @@ function buildReceiptLines(line: PackingLine): ReceiptLine[] {
   return receiptLines.filter(({quantity}) => quantity > 0);
 }
 
-function findCompletionError(
+/** Returns the code with which the server would reject the completion, or null. */
+export function findCompletionError(
   state: WorkState,
   packingOrderId: string,
   shortPackReason: string | null,

@@ -27,10 +27,10 @@ test.each([
       uri === 'corrupt' ? resizeCorrupt() : pageUri,
     );
 
-    const {pageIds, problem} = await importUris(['first', 'corrupt', 'third']);
+    const {pageIds, failure} = await importUris(['first', 'corrupt', 'third']);
 
     expect(pageIds).toHaveLength(2);
-    expect(problem).toBe('corruptImage');
+    expect(failure).toBe('corruptImage');
   },
 );
 
@@ -41,10 +41,10 @@ test('a disk that fills up is reported, and the earlier pages are kept', async (
     return pageUri;
   });
 
-  const {pageIds, problem} = await importUris(['first', 'second']);
+  const {pageIds, failure} = await importUris(['first', 'second']);
 
   expect(pageIds).toHaveLength(1);
-  expect(problem).toBe('storageFailed');
+  expect(failure).toBe('storageFailed');
 });
 
 test('ten pages that compress badly make a PDF of at most 8 MB', async () => {

@@ -1,7 +1,7 @@
 import type {ImageResizer} from '@/shared/platform';
 import {loadPagePreview, type PageStorage} from './pageFiles';
 
-export type ImportProblem = 'corruptImage' | 'storageFailed';
+export type ImportFailure = 'corruptImage' | 'storageFailed';
 
 interface ImportDependencies extends PageStorage {
   imageResizer: ImageResizer;
@@ -42,22 +42,22 @@ async function importPage(
   return fileId;
 }
 
-/** Moves temporary images into storage. A page that fails is reported in `problem` and does not affect the others. */
+/** Moves temporary images into storage. A page that fails is reported in `failure` and does not affect the others. */
 export async function importPages(
   dependencies: ImportDependencies,
   sourceUris: string[],
-): Promise<{pageIds: string[]; problem: ImportProblem | null}> {
+): Promise<{pageIds: string[]; failure: ImportFailure | null}> {
   const pageIds: string[] = [];
-  let problem: ImportProblem | null = null;
+  let failure: ImportFailure | null = null;
   for (const sourceUri of sourceUris) {
     try {
       pageIds.push(
         await importPage(dependencies, sourceUri, INITIAL_SIDE_PIXELS),
       );
     } catch (error) {
-      problem =
+      failure =
         error instanceof CorruptImageError ? 'corruptImage' : 'storageFailed';
     }
   }
-  return {pageIds, problem};
+  return {pageIds, failure};
 }

@@ -3,12 +3,12 @@ import {useCommit} from '@/entities/work/model/useCommit';
 import {useSingleFlight} from '@/shared/lib/useSingleFlight';
 import {usePlatform} from '@/shared/platform/PlatformContext';
 import {addPages, type PageSource} from './documentActions';
-import {importPages, type ImportProblem} from './importPages';
+import {importPages, type ImportFailure} from './importPages';
 import type {PaperworkTarget} from './target';
 import {usePageStorage} from './usePageStorage';
 
-export type CaptureProblem =
-  | ImportProblem
+export type CaptureFailure =
+  | ImportFailure
   | 'cancelled'
   | 'scannerUnavailable'
   | 'cameraDenied'
@@ -23,26 +23,26 @@ export function usePageCapture(
   const storage = usePageStorage();
   const commit = useCommit();
   const {runTask, isRunning} = useSingleFlight();
-  const [problem, setProblem] = useState<CaptureProblem | null>(null);
+  const [failure, setFailure] = useState<CaptureFailure | null>(null);
 
   /** Resolves true when at least one page was saved. */
   async function savePages(source: PageSource, sourceUris: string[]) {
     const result = await importPages({...storage, imageResizer}, sourceUris);
     const {pageIds} = result;
-    setProblem(sourceUris.length === 0 ? 'cancelled' : result.problem);
+    setFailure(sourceUris.length === 0 ? 'cancelled' : result.failure);
     // An incomplete recapture is added beside the earlier pages instead of replacing them.
     const pages = {
       target,
       source,
       pageIds,
-      replacedId: result.problem === null ? replacedId : null,
+      replacedId: result.failure === null ? replacedId : null,
     };
     return pageIds.length > 0 && (await commit(addPages(pages))) !== null;
   }
 
   const scanDocument = () =>
     runTask(async () => {
-      setProblem(null);
+      setFailure(null);
       // Android's scanner runs in Play services, and may work without the app's permission.
       const permission = await permissions
         .requestPermission('camera')
@@ -51,7 +51,7 @@ export function usePageCapture(
       if (sourceUris) {
         await savePages('scanner', sourceUris);
       } else {
-        setProblem(
+        setFailure(
           permission === 'granted' ? 'scannerUnavailable' : 'cameraDenied',
         );
       }
@@ -62,14 +62,14 @@ export function usePageCapture(
     onSaved: () => void,
   ) =>
     runTask(async () => {
-      setProblem(null);
+      setFailure(null);
       const sourceUri = await capturePhoto().catch(() => undefined);
       if (sourceUri === undefined) {
-        setProblem('photoFailed');
+        setFailure('photoFailed');
       } else if (await savePages('photo', [sourceUri])) {
         onSaved();
       }
     });
 
-  return {scanDocument, takePhoto, isCapturing: isRunning, problem};
+  return {scanDocument, takePhoto, isCapturing: isRunning, failure};
 }

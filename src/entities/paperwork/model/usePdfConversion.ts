@@ -2,7 +2,7 @@ import {useCallback, useState} from 'react';
 import {isFileMissingError} from './pdfWorker';
 import {usePdfWorker, usePdfWorkerState} from './PdfWorkerContext';
 
-export type ConversionProblem = 'conversionFailed' | 'fileMissing';
+export type ConversionFailure = 'conversionFailed' | 'fileMissing';
 
 /** Converts a document or receipt on request. `progress` is null unless a conversion is running or requested. */
 export function usePdfConversion(rowId: string) {
@@ -11,15 +11,15 @@ export function usePdfConversion(rowId: string) {
     active?.rowId === rowId ? active.progress : null,
   );
   const [isRequested, setIsRequested] = useState(false);
-  const [problem, setProblem] = useState<ConversionProblem | null>(null);
+  const [failure, setFailure] = useState<ConversionFailure | null>(null);
 
   const convertToPdf = useCallback(async () => {
-    setProblem(null);
+    setFailure(null);
     setIsRequested(true);
     try {
       await worker.convertNow(rowId);
     } catch (error) {
-      setProblem(
+      setFailure(
         isFileMissingError(error) ? 'fileMissing' : 'conversionFailed',
       );
     } finally {
@@ -30,6 +30,6 @@ export function usePdfConversion(rowId: string) {
   return {
     convertToPdf,
     progress: activeProgress ?? (isRequested ? 0 : null),
-    problem,
+    failure,
   };
 }

@@ -2,9 +2,9 @@ import {useTranslation} from '@/shared/i18n';
 import {usePlatform} from '@/shared/platform/PlatformContext';
 import type {Tone} from '@/shared/theme';
 import {Banner} from '@/shared/ui';
-import type {CaptureProblem} from '../model/usePageCapture';
+import type {CaptureFailure} from '../model/usePageCapture';
 
-const PROBLEM_TONES: Record<CaptureProblem, Tone> = {
+const FAILURE_TONES: Record<CaptureFailure, Tone> = {
   cancelled: 'neutral',
   scannerUnavailable: 'warning',
   cameraDenied: 'warning',
@@ -15,14 +15,14 @@ const PROBLEM_TONES: Record<CaptureProblem, Tone> = {
 
 interface CaptureBannerProps {
   isCapturing: boolean;
-  problem: CaptureProblem | null;
+  failure: CaptureFailure | null;
 }
 
-export function CaptureBanner({isCapturing, problem}: CaptureBannerProps) {
+export function CaptureBanner({isCapturing, failure}: CaptureBannerProps) {
   const {t} = useTranslation(['paperwork', 'common']);
   const {permissions} = usePlatform();
 
-  if (problem === null) {
+  if (failure === null) {
     return (
       isCapturing && (
         <Banner
@@ -35,10 +35,10 @@ export function CaptureBanner({isCapturing, problem}: CaptureBannerProps) {
   }
   return (
     <Banner
-      tone={PROBLEM_TONES[problem]}
-      message={t(`problem.${problem}`)}
+      tone={FAILURE_TONES[failure]}
+      message={t(`failure.${failure}`)}
       action={
-        problem === 'cameraDenied'
+        failure === 'cameraDenied'
           ? {
               label: t('common:openSettings'),
               onPress: permissions.openSystemSettings,

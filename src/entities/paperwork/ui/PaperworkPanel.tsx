@@ -19,7 +19,7 @@ export function PaperworkPanel({targetType, targetId}: PaperworkTarget) {
   const documents = useWork(
     useShallow(state => listDocuments(state, targetId)),
   );
-  const {scanDocument, isCapturing, problem} = usePageCapture(target, null);
+  const {scanDocument, isCapturing, failure} = usePageCapture(target, null);
   const unsignedDocumentId = documents
     .filter(({stamped}) => !stamped)
     .at(-1)?.id;
@@ -45,9 +45,9 @@ export function PaperworkPanel({targetType, targetId}: PaperworkTarget) {
         />
         <View>
           {/* The message appears at the tapped row, which is in view however long the list is. */}
-          {(isCapturing || problem !== null) && (
+          {(isCapturing || failure !== null) && (
             <View style={styles.message}>
-              <CaptureBanner isCapturing={isCapturing} problem={problem} />
+              <CaptureBanner isCapturing={isCapturing} failure={failure} />
             </View>
           )}
           <ListRow

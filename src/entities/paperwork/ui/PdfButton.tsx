@@ -15,7 +15,7 @@ export function PdfButton({
 }) {
   const {t} = useTranslation('paperwork');
   const navigation = useNavigation();
-  const {convertToPdf, progress, problem} = usePdfConversion(document.id);
+  const {convertToPdf, progress, failure} = usePdfConversion(document.id);
 
   if (document.pdf_path !== null) {
     return (
@@ -23,12 +23,7 @@ export function PdfButton({
         variant={variant}
         icon="file-eye-outline"
         label={t('openPdf')}
-        onPress={() =>
-          navigation.navigate('PdfViewer', {
-            source: 'document',
-            id: document.id,
-          })
-        }
+        onPress={() => navigation.navigate('PdfViewer', {id: document.id})}
       />
     );
   }
@@ -40,7 +35,7 @@ export function PdfButton({
   }
   return (
     <>
-      {problem && <Banner tone="danger" message={t(`problem.${problem}`)} />}
+      {failure && <Banner tone="danger" message={t(`failure.${failure}`)} />}
       <Button
         variant={variant}
         icon="file-pdf-box"

@@ -15,9 +15,7 @@ export function OpenReceiptButton({sourceId}: {sourceId: string}) {
       icon="receipt-text-outline"
       label={t(id ? 'summary.openReceipt' : 'summary.noReceipt')}
       isDisabled={!id}
-      onPress={() =>
-        id && navigation.navigate('PdfViewer', {source: 'receipt', id})
-      }
+      onPress={() => id && navigation.navigate('PdfViewer', {id})}
     />
   );
 }

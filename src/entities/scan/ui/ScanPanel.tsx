@@ -12,7 +12,7 @@ import {
 } from '../model/scanEvent';
 import {CodeField} from './CodeField';
 import {useReadFilter} from './useReadFilter';
-import type {SequencedScanFeedback} from './useScanFeedback';
+import type {SequencedScanFeedback} from '../model/useScanFeedback';
 import {Viewfinder} from './Viewfinder';
 
 const RESULT_APPEARANCE = {

@@ -14,7 +14,7 @@ interface AuthenticatedClientOptions {
 
 export type AuthenticatedClient = ReturnType<typeof createAuthenticatedClient>;
 
-/** Sends one session's requests, and refreshes its access token unnoticed, once at a time. */
+/** Sends one session's requests, and refreshes its access token on a 401, with one refresh in flight at most. */
 export function createAuthenticatedClient({
   sendRequest,
   initialTokens,

@@ -67,7 +67,7 @@ export async function claimDatabase(
   if (ownerId !== driverId) {
     await replaceOwner(database, storage, ownerId, driverId);
   }
-  // Restoring the server from a backup ends every session, so a sign-in may face a server that has forgotten recent work.
+  // Restoring the server from a backup ends every session, so after a sign-in the server may lack recent work.
   await database.executeTransaction([
     RESET_SNAPSHOT_REVISION,
     RESEND_ACKNOWLEDGED_ENTRIES,

@@ -12,7 +12,7 @@ function getTimingAt(time, overrides = {}) {
   return getWindowTiming(stop, new Date(createTimestamp(time)));
 }
 
-it.each([
+test.each([
   ['08:45:00', 'upcoming', 15],
   ['10:29:59', 'open', 31],
   ['10:30:00', 'closing', 30],
@@ -21,24 +21,24 @@ it.each([
   expect(getTimingAt(time)).toEqual({phase, minutes});
 });
 
-it('has no deadline after an arrival in time', () => {
+test('has no deadline after an arrival in time', () => {
   expect(
     getTimingAt('12:00:00', {arrived_at: createTimestamp('10:55:00')}),
   ).toBeNull();
 });
 
-it('measures a missed window to the arrival', () => {
+test('measures a missed window to the arrival', () => {
   expect(
     getTimingAt('12:00:00', {arrived_at: createTimestamp('11:10:00')}),
   ).toEqual({phase: 'missed', minutes: 10});
 });
 
-it('has no deadline at a closed stop', () => {
+test('has no deadline at a closed stop', () => {
   expect(
     getTimingAt('12:00:00', {closed_at: createTimestamp('11:30:00')}),
   ).toBeNull();
 });
 
-it('has no deadline without a window end', () => {
+test('has no deadline without a window end', () => {
   expect(getTimingAt('12:00:00', {window_end: null})).toBeNull();
 });

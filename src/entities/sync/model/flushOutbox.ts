@@ -105,7 +105,7 @@ async function recordFailedAttempt(work: WorkStore, error: unknown) {
   }
 }
 
-/** Sends every pending entry in order, each after its files. Rejects at the first failure that a retry may cure. */
+/** Sends every pending entry in order, each after its files. Rejects at the first transient failure. */
 export async function flushOutbox(
   dependencies: FlushDependencies,
 ): Promise<void> {

@@ -1,7 +1,7 @@
 import {listDocumentFileIds} from '@/entities/outbox/model/outboxEntry';
 import type {OutboxItem} from '@/shared/api/types';
 
-/** A document goes out without the files that cannot be uploaded, so that its stop's outcome stands. */
+/** A document is sent without the files that cannot be uploaded, so that the server still accepts its stop's outcome. */
 export function omitFailedFiles(
   item: OutboxItem,
   failedFileIds: ReadonlySet<string>,

@@ -3,6 +3,7 @@ import type {FileRepository} from '@/entities/file/model/fileRepository';
 import {isPending} from '@/entities/outbox/model/outboxEntry';
 import type {WorkStore} from '@/entities/work/model/workStore';
 import type {DriverApi} from '@/shared/api/driverApi';
+import {formatLocalDate} from '@/shared/format/createFormatter';
 import {createRetryLoop} from '@/shared/lib/retryLoop';
 import type {CorePlatform, Unsubscribe} from '@/shared/platform';
 import {flushOutbox} from './flushOutbox';
@@ -38,7 +39,7 @@ export function startSyncEngine({
 
   const snapshotLoop = createRetryLoop(clock, async () => {
     const response = await api.getManifest(
-      dayjs(clock.getTime()).format('YYYY-MM-DD'),
+      formatLocalDate(clock.getTime()),
       etag,
     );
     if (response) {

@@ -10,7 +10,7 @@ const EARLIER_TIME = '2027-01-11T13:00:00.000Z';
 const buildState = overrides =>
   buildWorkState({work_orders: [buildWorkOrder(overrides)]});
 
-it.each([
+test.each([
   [{lat: 41.9, lng: -87.6}, 41.9, -87.6],
   [null, null, null],
 ])('starts a run at the tap, with the position %j', (position, lat, lng) => {
@@ -27,7 +27,7 @@ it.each([
   });
 });
 
-it.each([
+test.each([
   ['start', startRun, 'in_progress'],
   ['end', endRun, 'completed'],
 ])('ignores a second %s', (_name, createAction, status) => {
@@ -36,7 +36,7 @@ it.each([
   expect(result.operations).toEqual([]);
 });
 
-it('ends a run and leaves its open stops open', () => {
+test('ends a run and leaves its open stops open', () => {
   const {state} = runAction(
     buildState({status: 'in_progress', run_started_at: EARLIER_TIME}),
     endRun('work-order'),
@@ -49,7 +49,7 @@ it('ends a run and leaves its open stops open', () => {
   expect(state.stops.get('stop').status).toBe('pending');
 });
 
-it('keeps the first start when a run resumes', () => {
+test('keeps the first start when a run resumes', () => {
   const {state} = runAction(
     buildState({
       status: 'completed',

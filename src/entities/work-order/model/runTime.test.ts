@@ -3,7 +3,7 @@ import {computeRunMinutes} from './runTime';
 
 const NOW = new Date('2027-01-12T00:30:59-06:00');
 
-it.each([
+test.each([
   ['has not started', null, null, 0],
   ['continues past midnight', '2027-01-11T22:00:00-06:00', null, 150],
   [

@@ -1,7 +1,7 @@
 import {buildStop} from '../../../../dev/testing/builders';
 import {countStops} from './stopCounts';
 
-it('counts only completed deliveries as delivered', () => {
+test('counts only completed deliveries as delivered', () => {
   const stops = [
     buildStop({kind: 'pickup', status: 'completed'}),
     ...['completed', 'partial', 'refused', 'held', 'arrived'].map(status =>

@@ -3,7 +3,7 @@ import type {
   PackingLineUpdate,
   PackingOrderUpdate,
   PaperworkDoc,
-  PaperworkDocUpdate,
+  PdfUpdate,
   PieceInsert,
   PieceReceipt,
   PieceUpdate,
@@ -242,7 +242,7 @@ function insertDocument(state: MutableWorkState, document: PaperworkDoc) {
 
 function attachPdf(
   row: PaperworkDoc | PieceReceipt | undefined,
-  update: PaperworkDocUpdate,
+  update: PdfUpdate,
 ) {
   if (row?.pdf_path === null) {
     row.pdf_path = update.pdf_path;

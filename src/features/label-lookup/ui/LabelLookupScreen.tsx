@@ -3,7 +3,7 @@ import {findLabelMatches} from '@/entities/piece/model/findLabelMatches';
 import {normalizeBarcode} from '@/entities/scan/model/normalizeBarcode';
 import type {ScanInput} from '@/entities/scan/model/scanEvent';
 import {ScanPanel} from '@/entities/scan/ui/ScanPanel';
-import {useScanFeedback} from '@/entities/scan/ui/useScanFeedback';
+import {useScanFeedback} from '@/entities/scan/model/useScanFeedback';
 import {useWork} from '@/entities/work/model/WorkContext';
 import {useTranslation} from '@/shared/i18n';
 import type {ScreenProps} from '@/shared/navigation/routes';

@@ -16,7 +16,7 @@ function isVisible({date, status = 'open', stopStatus = 'pending', run = {}}) {
   return listVisibleWorkOrders(state, TODAY).length === 1;
 }
 
-it.each([
+test.each([
   [
     'of today, even when closed',
     {date: TODAY, status: 'closed', stopStatus: 'completed'},
@@ -41,7 +41,7 @@ it.each([
   expect(isVisible(manifest)).toBe(true);
 });
 
-it.each([
+test.each([
   ['of tomorrow', {date: '2027-01-12'}],
   ['of 8 days ago', {date: '2027-01-03'}],
   [
@@ -53,7 +53,7 @@ it.each([
   expect(isVisible(manifest)).toBe(false);
 });
 
-it('orders by day, newest first, and then by seq', () => {
+test('orders by day, newest first, and then by seq', () => {
   const workOrders = [
     buildWorkOrder({
       id: 'yesterday',

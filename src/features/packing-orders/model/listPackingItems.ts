@@ -1,7 +1,7 @@
 import type {PackingOrder, PackingOrderStatus} from '@/shared/api/types';
 import {formatLocalDate} from '@/shared/format/createFormatter';
 
-// Work in hand comes first.
+// Orders in progress come first.
 const STATUS_ORDER: PackingOrderStatus[] = [
   'packing',
   'received',

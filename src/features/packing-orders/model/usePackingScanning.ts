@@ -6,7 +6,7 @@ import {
 import type {PackingPhase} from '@/entities/packing-order/model/quantities';
 import {normalizeBarcode} from '@/entities/scan/model/normalizeBarcode';
 import type {ScanInput} from '@/entities/scan/model/scanEvent';
-import {useScanFeedback} from '@/entities/scan/ui/useScanFeedback';
+import {useScanFeedback} from '@/entities/scan/model/useScanFeedback';
 import {useCommit} from '@/entities/work/model/useCommit';
 import {useTranslation} from '@/shared/i18n';
 

@@ -1,7 +1,7 @@
 import type {WorkState} from '@/entities/work/model/workState';
 import type {PaperworkDoc} from '@/shared/api/types';
 
-/** Follows recaptures from `documentId` to the document that stands in its place. */
+/** Follows recaptures from `documentId` to its latest replacement. */
 export function findCurrentDocument(
   state: WorkState,
   documentId: string,

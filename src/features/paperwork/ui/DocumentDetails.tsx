@@ -37,7 +37,7 @@ export function DocumentDetails({document}: {document: PaperworkDoc}) {
     targetId: getDocumentTargetId(document),
   };
   const targetName = useWork(state => getTargetName(state, target.targetId));
-  const {scanDocument, isCapturing, problem} = usePageCapture(
+  const {scanDocument, isCapturing, failure} = usePageCapture(
     target,
     document.id,
   );
@@ -77,7 +77,7 @@ export function DocumentDetails({document}: {document: PaperworkDoc}) {
       }
       footer={
         <>
-          <CaptureBanner isCapturing={isCapturing} problem={problem} />
+          <CaptureBanner isCapturing={isCapturing} failure={failure} />
           {hasPages && document.stamped && (
             <PdfButton document={document} variant="primary" />
           )}

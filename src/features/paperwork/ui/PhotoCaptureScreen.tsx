@@ -25,7 +25,7 @@ export function PhotoCaptureScreen({
   const permission = useCameraPermission();
   const isFocused = useIsFocused();
   const cameraRef = useRef<PhotoCameraHandle>(null);
-  const {takePhoto, isCapturing, problem} = usePageCapture(target, documentId);
+  const {takePhoto, isCapturing, failure} = usePageCapture(target, documentId);
   const header = (
     <Header
       title={t('takePhoto')}
@@ -83,7 +83,7 @@ export function PhotoCaptureScreen({
             <camera.PhotoCameraView ref={cameraRef} />
           )}
         </View>
-        <CaptureBanner isCapturing={false} problem={problem} />
+        <CaptureBanner isCapturing={false} failure={failure} />
       </View>
     </Screen>
   );

@@ -49,9 +49,7 @@ export const ReceiptRow = memo(function ReceiptRow({
           formatTime(receipt.created_at),
         )}
         trailing={<ReceiptBadge receipt={receipt} stopStatus={stop?.status} />}
-        onPress={() =>
-          navigation.navigate('PdfViewer', {source: 'receipt', id: receipt.id})
-        }
+        onPress={() => navigation.navigate('PdfViewer', {id: receipt.id})}
       />
     </CardRow>
   );

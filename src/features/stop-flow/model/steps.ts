@@ -31,7 +31,7 @@ export function canComplete({missingCount, documents}: StopProgress): boolean {
   return missingCount === 0 && documents.length > 0;
 }
 
-/** A refusal stands. Otherwise Completed applies whenever it is allowed, and Partial only by choice. */
+/** A refusal takes precedence. Otherwise Completed applies whenever it is allowed, and Partial only by choice. */
 export function resolveOutcome(
   progress: StopProgress,
   selectedOutcome: StopOutcome | null,

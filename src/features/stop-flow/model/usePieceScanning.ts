@@ -10,7 +10,7 @@ import type {ScanInput} from '@/entities/scan/model/scanEvent';
 import {
   useScanFeedback,
   type ScanFeedback,
-} from '@/entities/scan/ui/useScanFeedback';
+} from '@/entities/scan/model/useScanFeedback';
 import {getStopTitle} from '@/entities/stop/model/getStopTitle';
 import {useCommit} from '@/entities/work/model/useCommit';
 import type {Piece} from '@/shared/api/types';

@@ -9,14 +9,14 @@ const groups = groupStopsByPosition([
   buildStop({id: 'open', ...DEPOT}),
 ]);
 
-it('groups the stops that have the same coordinates', () => {
+test('groups the stops that have the same coordinates', () => {
   expect(groups.map(({stops}) => stops.map(({id}) => id))).toEqual([
     ['closed', 'open'],
     ['equator'],
   ]);
 });
 
-it.each([
+test.each([
   ['equator', 'open'],
   ['open', 'closed'],
   ['closed', 'open'],

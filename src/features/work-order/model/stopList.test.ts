@@ -9,7 +9,7 @@ const buildStops = statuses =>
   statuses.map((status, index) => buildStop({seq: index + 1, status}));
 
 describe('findNextStop', () => {
-  it.each([
+  test.each([
     [['completed', 'held', 'pending', 'pending'], 3],
     [['pending', 'arrived'], 2],
     [['refused', 'held'], 2],
@@ -18,7 +18,7 @@ describe('findNextStop', () => {
     expect(findNextStop(buildStops(statuses))?.seq).toBe(expectedSeq);
   });
 
-  it('selects the latest of several arrivals', () => {
+  test('selects the latest of several arrivals', () => {
     const stops = [
       buildStop({
         seq: 1,
@@ -37,7 +37,7 @@ describe('findNextStop', () => {
 });
 
 describe('countCollapsibleStops', () => {
-  it.each([
+  test.each([
     [10, ['pending'], 0],
     [40, ['pending', 'completed'], 39],
     [40, [], 0],
@@ -63,7 +63,7 @@ describe('searchStops', () => {
     pieces: [buildPiece({stop_id: 'cafe', barcode: 'NL-4471-9'})],
   });
 
-  it.each([
+  test.each([
     [' CAFE pena ', ['cafe']],
     ['pine, 22', ['cafe']],
     ['#7', ['unnamed']],

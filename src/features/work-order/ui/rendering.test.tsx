@@ -48,7 +48,7 @@ async function renderProfiledViews() {
   return {phone, renderedIds};
 }
 
-it('re-renders only the timer, once, in a minute of a run', async () => {
+test('re-renders only the timer, once, in a minute of a run', async () => {
   const {phone, renderedIds} = await renderProfiledViews();
 
   for (let second = 0; second < 60; second++) {
@@ -59,7 +59,7 @@ it('re-renders only the timer, once, in a minute of a run', async () => {
   expect(renderedIds).toEqual(['timer']);
 });
 
-it("re-renders only a changed stop's row", async () => {
+test("re-renders only a changed stop's row", async () => {
   const {phone, renderedIds} = await renderProfiledViews();
 
   await act(() => phone.getCore().work.commit(arriveAtStop('second')));

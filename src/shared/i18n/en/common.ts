@@ -1,7 +1,6 @@
 export const common = {
   appName: 'Runsheet',
   back: 'Back',
-  cancel: 'Cancel',
   close: 'Close',
   continue: 'Continue',
   done: 'Done',

@@ -28,7 +28,7 @@ export const paperwork = {
   takePhotoDetail: 'Left at the door, or damage',
   savingPages: 'Saving pages…',
   pageUnavailable: "This page isn't on this phone.",
-  problem: {
+  failure: {
     cancelled: 'Scan cancelled. Nothing was added.',
     scannerUnavailable:
       "The document scanner isn't available. Take a photo or add a signature instead.",

@@ -3,7 +3,6 @@ import type {common as english} from '../en/common';
 export const common: typeof english = {
   appName: 'Runsheet',
   back: 'Atrás',
-  cancel: 'Cancelar',
   close: 'Cerrar',
   continue: 'Continuar',
   done: 'Listo',

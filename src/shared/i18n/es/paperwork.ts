@@ -30,7 +30,7 @@ export const paperwork: typeof english = {
   takePhotoDetail: 'Entrega en la puerta o daños',
   savingPages: 'Guardando páginas…',
   pageUnavailable: 'Esta página no está en este teléfono.',
-  problem: {
+  failure: {
     cancelled: 'Escaneo cancelado. No se agregó nada.',
     scannerUnavailable:
       'El escáner de documentos no está disponible. Toma una foto o agrega una firma.',
