@@ -1,4 +1,5 @@
 import {buildStop} from '../../../../dev/testing/builders';
+import {buildArrival} from '../../../../dev/testing/operationBuilders';
 import {startStubbedPhone} from '../../../../dev/testing/startStubbedPhone';
 
 const changedRows = {
@@ -50,6 +51,44 @@ test.each([
   phone.server.pushMessage({type: 'manifest:changed', revision: 3, ...change});
   await phone.flushPromises();
   expect(phone.server.listRequests('/manifest')).toHaveLength(1);
+});
+
+describe('changes without rows during an outbox request', () => {
+  async function startSendingPhone() {
+    const phone = await startConnectedPhone();
+    const {server} = phone;
+    let sendResponse;
+    server.handlers['/outbox'] = config =>
+      new Promise(resolve => {
+        sendResponse = () => resolve(server.defaultHandlers['/outbox'](config));
+      });
+    await phone.commitOperations(buildArrival());
+    for (const revision of [2, 3]) {
+      server.pushMessage({
+        type: 'manifest:changed',
+        from_revision: revision - 1,
+        revision,
+        rows: null,
+      });
+      await phone.flushPromises();
+    }
+    return {phone, sendResponse};
+  }
+
+  test('cause one refetch, after 5 s', async () => {
+    const {phone} = await startSendingPhone();
+    await phone.advanceSeconds(4);
+    expect(phone.server.listRequests('/manifest')).toHaveLength(0);
+    await phone.advanceSeconds(1);
+    expect(phone.server.listRequests('/manifest')).toHaveLength(1);
+  });
+
+  test('cause the refetch as soon as the outbox is empty', async () => {
+    const {phone, sendResponse} = await startSendingPhone();
+    sendResponse();
+    await phone.flushPromises();
+    expect(phone.server.listRequests('/manifest')).toHaveLength(1);
+  });
 });
 
 test('an unanswered heartbeat replaces the socket', async () => {

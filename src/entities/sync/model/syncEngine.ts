@@ -10,6 +10,9 @@ import {flushOutbox} from './flushOutbox';
 import {createLiveConnection, type ManifestChange} from './liveConnection';
 import type {SyncStatusStore} from './syncStatus';
 
+/** Each batch of a backlog changes the snapshot, so one deferred fetch serves several batches. */
+const DEFERRED_FETCH_DELAY_MS = 5_000;
+
 interface SyncEngineDependencies {
   platform: CorePlatform;
   work: WorkStore;
@@ -35,6 +38,8 @@ export function startSyncEngine({
   const {clock, network, lifecycle, serverUrl} = platform;
   let etag: string | null = null;
   let cancelMidnightTimer: Unsubscribe | null = null;
+  let cancelDeferredFetch: Unsubscribe | null = null;
+  let isFlushing = false;
   let isStopped = false;
 
   const snapshotLoop = createRetryLoop(clock, async () => {
@@ -49,13 +54,21 @@ export function startSyncEngine({
   });
 
   const outboxLoop = createRetryLoop(clock, async () => {
-    await flushOutbox({
-      work,
-      fileRepository,
-      api,
-      onUploadingChange: uploadingFileIds =>
-        statusStore.setState({uploadingFileIds}),
-    });
+    isFlushing = true;
+    try {
+      await flushOutbox({
+        work,
+        fileRepository,
+        api,
+        onUploadingChange: uploadingFileIds =>
+          statusStore.setState({uploadingFileIds}),
+      });
+    } finally {
+      isFlushing = false;
+      if (cancelDeferredFetch) {
+        fetchSnapshot();
+      }
+    }
     // An open socket delivers the effect of acknowledged entries by itself.
     if (
       !liveConnection.isReady() &&
@@ -83,9 +96,23 @@ export function startSyncEngine({
     const isCurrent = await work
       .storeChange(change.from_revision, change.revision, change.rows)
       .catch(() => false);
-    if (!isCurrent) {
-      snapshotLoop.runNow();
+    if (isCurrent) {
+      return;
     }
+    if (isFlushing && !isStopped) {
+      cancelDeferredFetch ??= clock.startTimer(
+        fetchSnapshot,
+        DEFERRED_FETCH_DELAY_MS,
+      );
+    } else {
+      fetchSnapshot();
+    }
+  }
+
+  function fetchSnapshot() {
+    cancelDeferredFetch?.();
+    cancelDeferredFetch = null;
+    snapshotLoop.runNow();
   }
 
   function scheduleMidnightSync() {
@@ -138,6 +165,7 @@ export function startSyncEngine({
       isStopped = true;
       subscriptions.forEach(unsubscribe => unsubscribe());
       cancelMidnightTimer?.();
+      cancelDeferredFetch?.();
       liveConnection.disconnect();
       snapshotLoop.stop();
       outboxLoop.stop();
