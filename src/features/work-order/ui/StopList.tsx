@@ -1,5 +1,5 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useRef, useState, type RefObject} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {LocationDeniedBanner} from '@/entities/work-order/ui/LocationDeniedBanner';
 import {isStopClosed, listStops} from '@/entities/work/model/selectors';
@@ -34,9 +34,6 @@ export function StopList({workOrder, query}: StopListProps) {
   const isRunning = workOrder.status === 'in_progress';
 
   const nextStopId = useNextStopId(workOrder.id);
-  const closedCount = useWork(
-    state => listStops(state, workOrder.id).filter(isStopClosed).length,
-  );
   const collapsedCount = useWork(state =>
     isSearching || showsEarlierStops
       ? 0
@@ -53,16 +50,11 @@ export function StopList({workOrder, query}: StopListProps) {
     ),
   );
 
-  // Closing a stop brings the next-stop card back into view.
-  useEffect(() => {
-    listRef.current?.scrollToOffset({offset: 0, animated: false});
-  }, [closedCount, query]);
-
   const listHeader = isSearching ? null : (
     <View style={styles.header}>
       {isRunning && <LocationDeniedBanner />}
       {nextStopId && <NextStopCard stopId={nextStopId} isRunning={isRunning} />}
-      {!nextStopId && closedCount > 0 && (
+      {!nextStopId && stopIds.length > 0 && (
         <Banner tone="success" message={t('allClosed')} />
       )}
       {collapsedCount > 0 && (
@@ -91,22 +83,46 @@ export function StopList({workOrder, query}: StopListProps) {
   );
 
   return (
-    <FlashList
-      ref={listRef}
-      data={stopIds}
-      keyExtractor={stopId => stopId}
-      renderItem={({item: stopId, index}) => (
-        <CardRow isFirst={index === 0} isLast={index === stopIds.length - 1}>
-          <StopRow stopId={stopId} isNext={stopId === nextStopId} />
-        </CardRow>
-      )}
-      ListHeaderComponent={listHeader}
-      ListEmptyComponent={emptyState}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{disabled: true}}
-      contentContainerStyle={listContentStyle}
-    />
+    <>
+      <FlashList
+        ref={listRef}
+        data={stopIds}
+        keyExtractor={stopId => stopId}
+        renderItem={({item: stopId, index}) => (
+          <CardRow isFirst={index === 0} isLast={index === stopIds.length - 1}>
+            <StopRow stopId={stopId} isNext={stopId === nextStopId} />
+          </CardRow>
+        )}
+        ListHeaderComponent={listHeader}
+        ListEmptyComponent={emptyState}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{disabled: true}}
+        contentContainerStyle={listContentStyle}
+      />
+      <ScrollReset listRef={listRef} workOrderId={workOrder.id} query={query} />
+    </>
   );
+}
+
+/** Closing a stop brings the next-stop card back into view. As a component, this does not re-render the list. */
+function ScrollReset({
+  listRef,
+  workOrderId,
+  query,
+}: {
+  listRef: RefObject<FlashListRef<string> | null>;
+  workOrderId: string;
+  query: string | null;
+}) {
+  const closedCount = useWork(
+    state => listStops(state, workOrderId).filter(isStopClosed).length,
+  );
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [listRef, closedCount, query]);
+
+  return null;
 }
 
 const styles = StyleSheet.create({

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   STOP_KIND_APPEARANCE,
@@ -15,7 +16,11 @@ interface StopMarkerProps {
 }
 
 /** A pickup is square and a delivery round. A pending stop has its kind's icon, any other its status's. */
-export function StopMarker({stop, otherCount, isSelected}: StopMarkerProps) {
+export const StopMarker = memo(function StopMarker({
+  stop,
+  otherCount,
+  isSelected,
+}: StopMarkerProps) {
   const {colors} = useTheme();
   const {icon, tone} =
     stop.status === 'pending'
@@ -45,7 +50,7 @@ export function StopMarker({stop, otherCount, isSelected}: StopMarkerProps) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: {
