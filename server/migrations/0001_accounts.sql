@@ -26,6 +26,8 @@ CREATE TABLE driver (
     UNIQUE (org_id, id)
 );
 
+CREATE INDEX driver_org_id_vehicle_id_idx ON driver (org_id, vehicle_id);
+
 CREATE TABLE driver_credential (
     driver_id uuid PRIMARY KEY REFERENCES driver,
     password_hash text NOT NULL

@@ -14,11 +14,14 @@ CREATE TABLE manifest (
     status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'closed')),
     updated_at timestamptz NOT NULL DEFAULT now(),
     removed_at timestamptz,
+    -- Derived by a trigger, so that finding a driver's runs reads none of their other manifests.
+    has_run_in_progress boolean NOT NULL DEFAULT false,
     FOREIGN KEY (org_id, driver_id) REFERENCES driver (org_id, id)
 );
 
 CREATE INDEX manifest_driver_id_date_idx ON manifest (driver_id, date);
-CREATE INDEX manifest_org_id_date_idx ON manifest (org_id, date);
+CREATE INDEX manifest_org_id_date_idx ON manifest (org_id, date, id);
+CREATE INDEX manifest_run_in_progress_idx ON manifest (driver_id) WHERE has_run_in_progress;
 
 CREATE TABLE work_order (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -40,7 +43,6 @@ CREATE TABLE work_order (
 );
 
 CREATE INDEX work_order_manifest_id_idx ON work_order (manifest_id);
-CREATE INDEX work_order_in_progress_idx ON work_order (manifest_id) WHERE status = 'in_progress';
 
 CREATE TABLE stop (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -118,7 +120,9 @@ CREATE TABLE packing_order (
     received_at timestamptz
 );
 
-CREATE INDEX packing_order_driver_id_idx ON packing_order (driver_id);
+CREATE INDEX packing_order_open_idx ON packing_order (driver_id) WHERE status <> 'completed';
+CREATE INDEX packing_order_completed_idx ON packing_order (driver_id, coalesce(completed_at, created_at))
+    WHERE status = 'completed';
 
 -- No constraint ties qty_received to qty_expected: dispatch may lower the plan below what was received.
 CREATE TABLE packing_line (

@@ -150,6 +150,13 @@ BEGIN
             PERFORM require_linked_driver_refetch(ARRAY(SELECT id FROM stop WHERE work_order_id = NEW.id));
         END IF;
     END IF;
+    IF 'in_progress' IN (OLD.status, NEW.status) THEN
+        UPDATE manifest SET has_run_in_progress = EXISTS (
+            SELECT FROM work_order
+            WHERE manifest_id = manifest.id AND status = 'in_progress' AND removed_at IS NULL
+        )
+        WHERE id IN (OLD.manifest_id, NEW.manifest_id);
+    END IF;
     RETURN NULL;
 END
 $$;

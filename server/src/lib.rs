@@ -20,6 +20,7 @@ mod pagination;
 mod pings;
 mod routes;
 mod shutdown;
+mod sized_body;
 mod snapshot;
 mod startup;
 mod telemetry;

@@ -14,6 +14,8 @@ use crate::config::Config;
 use crate::error::{ApiError, ApiResult};
 use crate::files::FileStore;
 use crate::shutdown::{drain_requests, listen_for_shutdown, track_request};
+use crate::sized_body::collect_json_body;
+use crate::snapshot::SnapshotReadQueue;
 use crate::unread_body::discard_unread_body;
 use crate::{database, extract, jobs, live, routes, telemetry};
 
@@ -23,6 +25,8 @@ const SHUTDOWN_TIMEOUT_SECONDS: u64 = 10;
 const CLIENT_TIMEOUT: Duration = Duration::from_secs(20);
 /// Spares a phone a TLS handshake between scans, and exceeds load balancers' usual 60 seconds.
 const KEEP_ALIVE: Duration = Duration::from_secs(75);
+/// A larger sized body bypasses the connection's write buffer.
+const WRITE_BUFFER_BYTES: usize = 4096;
 /// Jobs have their own pool, so that a backlog of them delays no request.
 const JOB_POOL_SIZE: u32 = 2;
 const CORS_MAX_AGE_SECONDS: usize = 3600;
@@ -43,6 +47,7 @@ pub async fn serve(config: Config) -> Result<()> {
     let requests = web::Data::new(TaskTracker::new());
     let drained = drain_requests(shutdown, requests.clone());
     let pool = web::Data::new(pool);
+    let read_queue = web::Data::new(SnapshotReadQueue::new(config.database_pool_size));
     let file_store = web::Data::new(file_store);
     let token_codec = web::Data::new(TokenCodec::new(&config.jwt_secret)?);
     let password_hasher = web::Data::new(PasswordHasher::new()?);
@@ -51,6 +56,7 @@ pub async fn serve(config: Config) -> Result<()> {
         App::new()
             .app_data(pool.clone())
             .app_data(hub.clone())
+            .app_data(read_queue.clone())
             .app_data(socket_shutdown.clone())
             .app_data(requests.clone())
             .app_data(file_store.clone())
@@ -66,11 +72,13 @@ pub async fn serve(config: Config) -> Result<()> {
             .wrap(from_fn(discard_unread_body))
             .wrap(from_fn(telemetry::log_request))
             .wrap(Compress::default())
+            .wrap(from_fn(collect_json_body))
             .wrap(create_default_headers())
             .wrap(create_cors(&config.cors_allowed_origins))
     })
     .keep_alive(KEEP_ALIVE)
     .tcp_nodelay(true)
+    .h1_write_buffer_size(WRITE_BUFFER_BYTES)
     .client_request_timeout(CLIENT_TIMEOUT)
     .tls_handshake_timeout(CLIENT_TIMEOUT)
     .shutdown_signal(drained)

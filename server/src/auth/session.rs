@@ -20,6 +20,13 @@ pub struct AuthenticatedDriver {
     pub org_id: Uuid,
     pub session_id: Uuid,
     pub token_expires_at: DateTime<Utc>,
+    /// The driver's revision when the session was read, which answers most conditional requests.
+    pub revision: i64,
+}
+
+struct Session {
+    org_id: Uuid,
+    revision: i64,
 }
 
 impl FromRequest for AuthenticatedDriver {
@@ -46,27 +53,29 @@ pub async fn authenticate_access_token(
     access_token: &str,
 ) -> ApiResult<AuthenticatedDriver> {
     let claims = token_codec.decode_token(access_token, TokenKind::Access)?;
+    let session = find_session(pool, claims.driver_id, claims.session_id).await?;
     Ok(AuthenticatedDriver {
         driver_id: claims.driver_id,
-        org_id: find_session_org_id(pool, claims.driver_id, claims.session_id).await?,
+        org_id: session.org_id,
         session_id: claims.session_id,
         token_expires_at: claims.expires_at,
+        revision: session.revision,
     })
 }
 
 /// Fails with `AccountDisabled` or `SessionRevoked` when `driver` is no longer signed in.
 pub async fn check_session(pool: &PgPool, driver: &AuthenticatedDriver) -> ApiResult<()> {
-    find_session_org_id(pool, driver.driver_id, driver.session_id)
+    find_session(pool, driver.driver_id, driver.session_id)
         .await
         .map(drop)
 }
 
-async fn find_session_org_id(pool: &PgPool, driver_id: Uuid, session_id: Uuid) -> ApiResult<Uuid> {
+async fn find_session(pool: &PgPool, driver_id: Uuid, session_id: Uuid) -> ApiResult<Session> {
     let driver = sqlx::query!(
-        r#"SELECT org_id, active,
+        r#"SELECT org_id, active, revision,
                   EXISTS (SELECT FROM driver_session
                           WHERE id = $2 AND driver_id = $1 AND expires_at > now()) AS "has_session!"
-           FROM driver WHERE id = $1"#,
+           FROM driver JOIN driver_revision ON driver_id = id WHERE id = $1"#,
         driver_id,
         session_id,
     )
@@ -74,7 +83,10 @@ async fn find_session_org_id(pool: &PgPool, driver_id: Uuid, session_id: Uuid) -
     .await?;
     match driver {
         Some(driver) if !driver.active => Err(ApiError::AccountDisabled),
-        Some(driver) if driver.has_session => Ok(driver.org_id),
+        Some(driver) if driver.has_session => Ok(Session {
+            org_id: driver.org_id,
+            revision: driver.revision,
+        }),
         _ => Err(ApiError::SessionRevoked),
     }
 }
@@ -104,7 +116,7 @@ pub async fn refresh_session(
     JsonBody(request): JsonBody<RefreshRequest>,
 ) -> ApiResult<web::Json<TokenPair>> {
     let claims = token_codec.decode_token(&request.refresh_token, TokenKind::Refresh)?;
-    find_session_org_id(&pool, claims.driver_id, claims.session_id).await?;
+    find_session(&pool, claims.driver_id, claims.session_id).await?;
     let result = sqlx::query!(
         "UPDATE driver_session SET presented_generation = $2, expires_at = $3
          WHERE id = $1 AND presented_generation <= $2",

@@ -1,6 +1,7 @@
 //! `GET /manifest`: a driver's work for one date, read in one database snapshot.
 
 pub mod queries;
+mod read_queue;
 pub mod rows;
 
 use std::collections::HashSet;
@@ -13,6 +14,7 @@ use sqlx::{PgConnection, PgExecutor, PgPool, PgTransaction};
 use utoipa::IntoParams;
 use uuid::Uuid;
 
+pub use self::read_queue::SnapshotReadQueue;
 use self::rows::{Snapshot, Stop};
 use crate::auth::{AuthenticatedDriver, Driver};
 use crate::error::ApiResult;
@@ -44,6 +46,7 @@ struct ManifestQuery {
 pub async fn get_manifest(
     request: HttpRequest,
     pool: web::Data<PgPool>,
+    read_queue: web::Data<SnapshotReadQueue>,
     driver: AuthenticatedDriver,
     query: web::Query<ManifestQuery>,
 ) -> ApiResult<HttpResponse> {
@@ -52,20 +55,16 @@ pub async fn get_manifest(
     let create_tag =
         |revision| EntityTag::new_weak(format!("{}.{}.{revision}", driver.driver_id, query.date));
 
+    let current_tag = create_tag(driver.revision);
     if let Some(IfNoneMatch::Items(client_tags)) = request.get_header()
-        && !client_tags.is_empty()
+        && client_tags.iter().any(|tag| tag.weak_eq(&current_tag))
     {
-        let tag = create_tag(get_revision(pool.get_ref(), driver.driver_id).await?);
-        if client_tags
-            .iter()
-            .any(|client_tag| client_tag.weak_eq(&tag))
-        {
-            return Ok(HttpResponse::NotModified()
-                .insert_header(ETag(tag))
-                .finish());
-        }
+        return Ok(HttpResponse::NotModified()
+            .insert_header(ETag(current_tag))
+            .finish());
     }
 
+    let _permit = read_queue.acquire_permit().await?;
     let mut transaction = begin_consistent_read(&pool).await?;
     let snapshot = load_snapshot(&mut transaction, driver.driver_id, query.date).await?;
     transaction.commit().await?;

@@ -17,19 +17,18 @@ pub async fn list_manifests(
 ) -> sqlx::Result<Vec<Manifest>> {
     sqlx::query_as!(
         Manifest,
-        r#"SELECT id, date, status AS "status: _" FROM manifest
-           WHERE driver_id = $1 AND removed_at IS NULL AND (
-               date IN ($2::date, $2::date + 1)
-               OR status = 'open' AND date BETWEEN $2::date - 7 AND $2::date - 1 AND EXISTS (
+        r#"SELECT id AS "id!", date AS "date!", status AS "status!: _" FROM manifest
+           WHERE driver_id = $1 AND date BETWEEN $2::date - 7 AND $2::date + 1 AND removed_at IS NULL
+               AND (date >= $2 OR status = 'open' AND EXISTS (
                    SELECT FROM work_order JOIN stop ON stop.work_order_id = work_order.id
                    WHERE work_order.manifest_id = manifest.id
                        AND work_order.removed_at IS NULL AND stop.removed_at IS NULL
                        AND (stop.status IN ('pending', 'held', 'arrived')
-                           OR stop.closed_at >= ($2::date - 1)::timestamp AT TIME ZONE 'UTC'))
-               OR EXISTS (
-                   SELECT FROM work_order
-                   WHERE manifest_id = manifest.id AND status = 'in_progress' AND removed_at IS NULL))
-           ORDER BY date, id"#,
+                           OR stop.closed_at >= ($2::date - 1)::timestamp AT TIME ZONE 'UTC')))
+           UNION
+           SELECT id, date, status FROM manifest
+           WHERE driver_id = $1 AND has_run_in_progress AND removed_at IS NULL
+           ORDER BY "date!", "id!""#,
         driver_id,
         date,
     )
@@ -136,7 +135,8 @@ pub async fn list_package_seats(
     .await
 }
 
-/// Returns the open packing orders and those completed since the day before `date`.
+/// Returns the open packing orders and those completed since the day before `date`. Each side of
+/// the `OR` repeats the predicate of a partial index.
 pub async fn list_packing_orders(
     connection: &mut PgConnection,
     driver_id: Uuid,
@@ -148,7 +148,8 @@ pub async fn list_packing_orders(
            FROM packing_order
            WHERE driver_id = $1 AND removed_at IS NULL AND (
                status <> 'completed'
-               OR coalesce(completed_at, created_at) >= ($2::date - 1)::timestamp AT TIME ZONE 'UTC')
+               OR status = 'completed'
+                   AND coalesce(completed_at, created_at) >= ($2::date - 1)::timestamp AT TIME ZONE 'UTC')
            ORDER BY number, id"#,
         driver_id,
         date,

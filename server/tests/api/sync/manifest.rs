@@ -91,6 +91,26 @@ async fn a_manifest_of_any_age_stays_while_its_run_is_in_progress() {
 }
 
 #[tokio::test]
+async fn an_old_manifest_leaves_once_it_has_no_run_in_progress() {
+    for change in [
+        "status = 'completed'",
+        "removed_at = now()",
+        "manifest_id = (SELECT id FROM manifest ORDER BY date DESC LIMIT 1)",
+    ] {
+        let fixture = Fixture::spawn().await;
+        let route = fixture.insert_route("2025-12-01").await;
+        fixture
+            .send(&route, &[build_run_start(route.work_order_id, TIME)])
+            .await;
+
+        let statement = format!("UPDATE work_order SET {change} WHERE id = $1");
+        fixture.execute(&statement, &[route.work_order_id]).await;
+
+        assert_eq!(list_manifest_dates(&fixture).await, [TODAY], "{change}");
+    }
+}
+
+#[tokio::test]
 async fn another_drivers_pickup_is_summarized_with_what_it_collected() {
     let fixture = Fixture::spawn().await;
     let other_route = fixture.create_other_route().await;
