@@ -1,6 +1,7 @@
 import type {Route} from '@playwright/test';
 import {buildWorkOrder} from '../support';
 import {test} from './support/sceneFixtures';
+import {BASE_VARIANT, getPreviewSettings} from './support/variants';
 
 const MANIFEST_URL = '**/manifest?*';
 
@@ -50,9 +51,13 @@ test('tabs without work', async ({
   await captureScene('work-order-empty', 'No stops yet');
 });
 
-test('start-up failure', async ({phone, captureScene}) => {
-  await phone.launch();
-  await phone.updateSettings({isDiskFull: true});
-  await phone.launch();
-  await captureScene('start-up-failure', "Runsheet couldn't start");
+test.describe('with a full disk', () => {
+  test.use({
+    previewSettings: {...getPreviewSettings(BASE_VARIANT), isDiskFull: true},
+  });
+
+  test('start-up failure', async ({phone, captureScene}) => {
+    await phone.launch();
+    await captureScene('start-up-failure', "Runsheet couldn't start");
+  });
 });

@@ -11,6 +11,9 @@ import {
   type TextVariant,
 } from '@/shared/theme';
 
+// At 200%, a long word in a heading is wider than a card on a small phone.
+const MAX_HEADING_FONT_SCALE = 1.7;
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -28,7 +31,9 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        variant === 'heading' ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE
+      }
       {...props}
       style={[
         styles.text,

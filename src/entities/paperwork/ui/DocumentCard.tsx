@@ -5,7 +5,7 @@ import type {PaperworkDoc} from '@/shared/api/types';
 import {joinDetails} from '@/shared/format';
 import {useTranslation} from '@/shared/i18n';
 import {createStyles, spacing} from '@/shared/theme';
-import {Card, Icon, Text, Touchable} from '@/shared/ui';
+import {Card, Icon, Text, Touchable, useIsLargeText} from '@/shared/ui';
 import {DocumentBadges} from './DocumentBadges';
 import {DocumentPage} from './DocumentPage';
 import {PdfButton} from './PdfButton';
@@ -17,6 +17,7 @@ export const DocumentCard = memo(function DocumentCard({
 }) {
   const {t} = useTranslation('paperwork');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
 
   return (
@@ -26,13 +27,15 @@ export const DocumentCard = memo(function DocumentCard({
           navigation.navigate('Document', {documentId: document.id})
         }
         style={styles.summary}>
-        <View style={styles.thumbnail}>
-          <DocumentPage
-            document={document}
-            pageIndex={document.signature_box?.page ?? 0}
-            fallback={<Icon name="image-off-outline" color="onPaper" />}
-          />
-        </View>
+        {!isLargeText && (
+          <View style={styles.thumbnail}>
+            <DocumentPage
+              document={document}
+              pageIndex={document.signature_box?.page ?? 0}
+              fallback={<Icon name="image-off-outline" color="onPaper" />}
+            />
+          </View>
+        )}
         <View style={styles.texts}>
           <View>
             <Text variant="bodyStrong">{t(`kind.${document.kind}`)}</Text>

@@ -3,7 +3,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {getStopTitle} from '@/entities/stop/model/getStopTitle';
 import {splitAddress} from '@/entities/stop/model/splitAddress';
-import {NavigateButton} from '@/entities/stop/ui/StopButtons';
+import {CallButton, NavigateButton} from '@/entities/stop/ui/StopButtons';
 import {useArrive} from '@/entities/stop/ui/useArrive';
 import {useExternalApps} from '@/entities/stop/ui/useExternalApps';
 import {useHoldLabel} from '@/entities/stop/ui/useHoldLabel';
@@ -26,6 +26,7 @@ import {
   SectionLabel,
   SplitRow,
   Text,
+  useIsLargeText,
 } from '@/shared/ui';
 
 interface NextStopCardProps {
@@ -53,6 +54,7 @@ function NextStopContent({stop, isRunning}: {stop: Stop; isRunning: boolean}) {
     state => listPieces(state, stop.id).filter(piece => piece.expected).length,
   );
   const {callPhoneNumber} = useExternalApps();
+  const isLargeText = useIsLargeText();
   const phoneNumber = stop.contact_phone;
   const title = getStopTitle(stop);
   const openStop = () => navigation.navigate('StopFlow', {stopId: stop.id});
@@ -90,7 +92,7 @@ function NextStopContent({stop, isRunning}: {stop: Stop; isRunning: boolean}) {
               )}
             </Text>
           </View>
-          {phoneNumber ? (
+          {phoneNumber && !isLargeText ? (
             <IconButton
               icon="phone"
               label={t('stop:call')}
@@ -124,6 +126,9 @@ function NextStopContent({stop, isRunning}: {stop: Stop; isRunning: boolean}) {
           />
         )}
       </ButtonRow>
+      {phoneNumber && isLargeText ? (
+        <CallButton phoneNumber={phoneNumber} />
+      ) : null}
       {startRunSheet}
     </Card>
   );

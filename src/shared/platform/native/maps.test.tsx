@@ -24,6 +24,7 @@ const createProps = () => ({
       id: 'stop-1',
       lat: 41,
       lng: -87,
+      isSelected: false,
       accessibilityLabel: 'Stop 1',
       content: <Text>1</Text>,
     },
