@@ -192,13 +192,13 @@ test.describe('stops', () => {
   });
 
   test("Call dials the next stop's contact", async ({
-    page,
     phone,
+    screens,
     openWorkOrder,
   }) => {
     await openWorkOrder({stops: [buildDelivery({contact_phone: '555 0142'})]});
 
-    await getButton(page, 'Call').click();
+    await screens.pressButtons('Call');
 
     expect(await phone.getExternalAppCalls()).toMatchObject([
       {phoneNumber: '555 0142'},
