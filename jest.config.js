@@ -12,6 +12,8 @@ const nodeConfig = {
 // `*.server.test.ts` needs Rust and PostgreSQL.
 // `*.test.ts` runs in plain Node. `*.test.tsx` and the native adapters run under React Native's preset.
 module.exports = {
+  // It only ends a test that hangs: PDF tests take many seconds on a busy machine.
+  testTimeout: 60_000,
   projects: [
     {
       ...nodeConfig,

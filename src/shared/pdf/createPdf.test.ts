@@ -15,8 +15,6 @@ import {readJpegHeader} from './jpeg';
 import {getPaperSize} from './paperSize';
 import {layoutText} from './textLayout';
 
-jest.setTimeout(30_000);
-
 const DIAGONAL_SIGNATURE = {
   width: 90,
   height: 40,

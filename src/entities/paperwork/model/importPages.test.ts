@@ -4,8 +4,6 @@ import {startPaperworkPhone} from '../../../../dev/testing/startPaperworkPhone';
 import {addPages} from './documentActions';
 import {importPages} from './importPages';
 
-jest.setTimeout(30_000);
-
 async function startImporter(resizeToJpeg) {
   const phone = await startPaperworkPhone();
   const dependencies = {

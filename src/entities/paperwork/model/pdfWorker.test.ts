@@ -16,8 +16,6 @@ import {startPaperworkPhone} from '../../../../dev/testing/startPaperworkPhone';
 import {waitUntil} from '../../../../dev/testing/waitUntil';
 import {setDocumentKind} from './documentActions';
 
-jest.setTimeout(30_000);
-
 const COMPLETED = {status: 'completed'};
 const REFUSED = {status: 'refused', reason: 'Damaged'};
 
