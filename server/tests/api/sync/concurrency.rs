@@ -52,11 +52,11 @@ async fn drivers_and_dispatch_writing_at_once_cause_no_deadlock_and_no_stale_hol
         ];
 
         let (first_results, second_results, ..) = tokio::join!(
-            fixture.send_at(first, i64::MAX, &first_work),
-            fixture.send_at(second, i64::MAX, &second_work),
+            fixture.send_at_revision(first, i64::MAX, &first_work),
+            fixture.send_at_revision(second, i64::MAX, &second_work),
             fixture.insert_delivery(second, first_pickup_id),
             fixture.insert_delivery(first, second_pickup_id),
-            fixture.execute("UPDATE stop SET seq = seq + 1", &[]),
+            fixture.execute_sql("UPDATE stop SET seq = seq + 1", &[]),
         );
 
         assert_eq!([first_results, second_results], [["applied"; 2]; 2]);
@@ -70,14 +70,14 @@ async fn a_delivery_that_dispatch_commits_after_its_pickup_was_sent_is_released(
     let fixture = Fixture::spawn().await;
     let (pickup_id, delivery_id) = insert_pair(&fixture, &fixture.route, &fixture.route).await;
     fixture
-        .execute("UPDATE stop SET linked_pickup_stop_id = NULL", &[])
+        .execute_sql("UPDATE stop SET linked_pickup_stop_id = NULL", &[])
         .await;
     let mut dispatch = fixture.app.pool.begin().await.unwrap();
     let link = sqlx::query("UPDATE stop SET linked_pickup_stop_id = $1 WHERE kind = 'delivery'");
     link.bind(pickup_id).execute(&mut *dispatch).await.unwrap();
 
     let close = [build_close(pickup_id, "partial")];
-    let (results, ()) = tokio::join!(fixture.send(&fixture.route, &close), async {
+    let (results, ()) = tokio::join!(fixture.send_operations(&fixture.route, &close), async {
         wait_for_blocked_session(&fixture).await;
         dispatch.commit().await.unwrap();
     });

@@ -57,18 +57,18 @@ impl Fixture {
         create_route(&self.app, &self.app.create_organization("OTHER"), "first").await
     }
 
-    pub async fn try_execute(&self, sql: &str, ids: &[Uuid]) -> sqlx::Result<()> {
+    pub async fn try_execute_sql(&self, sql: &str, ids: &[Uuid]) -> sqlx::Result<()> {
         let query = sqlx::query(AssertSqlSafe(sql.to_owned()));
         let query = ids.iter().fold(query, |query, id| query.bind(id));
         query.execute(&self.app.pool).await.map(drop)
     }
 
-    pub async fn execute(&self, sql: &str, ids: &[Uuid]) {
-        self.try_execute(sql, ids).await.unwrap();
+    pub async fn execute_sql(&self, sql: &str, ids: &[Uuid]) {
+        self.try_execute_sql(sql, ids).await.unwrap();
     }
 
     pub async fn remove_row(&self, table: &str, id: Uuid) {
-        self.execute(
+        self.execute_sql(
             &format!("UPDATE {table} SET removed_at = now() WHERE id = $1"),
             &[id],
         )
@@ -77,7 +77,7 @@ impl Fixture {
 
     pub async fn move_stop(&self, stop_id: Uuid, route: &Route) {
         let sql = "UPDATE stop SET work_order_id = $2 WHERE id = $1";
-        self.execute(sql, &[stop_id, route.work_order_id]).await;
+        self.execute_sql(sql, &[stop_id, route.work_order_id]).await;
     }
 
     pub async fn list_rows(&self, table: &str) -> Vec<Value> {
@@ -142,7 +142,7 @@ impl Fixture {
     /// Binds a new id to `$1` and returns it.
     async fn insert_row(&self, sql: &str, ids: &[Uuid]) -> Uuid {
         let id = Uuid::new_v4();
-        self.execute(sql, &[&[id], ids].concat()).await;
+        self.execute_sql(sql, &[&[id], ids].concat()).await;
         id
     }
 
@@ -183,12 +183,12 @@ impl Fixture {
     }
 
     /// Sends `operations` from a phone that is up to date.
-    pub async fn send(&self, route: &Route, operations: &[Value]) -> Vec<String> {
-        self.send_at(route, self.get_revision(route).await, operations)
+    pub async fn send_operations(&self, route: &Route, operations: &[Value]) -> Vec<String> {
+        self.send_at_revision(route, self.get_revision(route).await, operations)
             .await
     }
 
-    pub async fn send_at(
+    pub async fn send_at_revision(
         &self,
         route: &Route,
         base_revision: i64,

@@ -11,7 +11,7 @@ pub async fn assert_rejected(fixture: &Fixture, operations: &[Value], error_code
     let snapshot_before = fixture.get_snapshot(&fixture.route).await;
     let scan_events_before = fixture.list_rows("scan_event").await;
 
-    let results = fixture.send(&fixture.route, operations).await;
+    let results = fixture.send_operations(&fixture.route, operations).await;
 
     assert_eq!(
         results,
@@ -73,7 +73,7 @@ async fn a_batch_holds_at_most_500_items_and_2_mib() {
     assert!(size_message.contains("2097152"), "{size_message}");
     assert!(fixture.list_rows("scan_event").await.is_empty());
     assert_eq!(
-        fixture.send(&fixture.route, &scans[..500]).await,
+        fixture.send_operations(&fixture.route, &scans[..500]).await,
         ["applied"; 500]
     );
 }
@@ -160,7 +160,9 @@ async fn text_limits_count_code_points() {
 
     assert_rejected(&fixture, &build_operations(1), "limit_exceeded").await;
     assert_eq!(
-        fixture.send(&fixture.route, &build_operations(0)).await,
+        fixture
+            .send_operations(&fixture.route, &build_operations(0))
+            .await,
         ["applied"; 4]
     );
 }
@@ -170,7 +172,7 @@ async fn a_receipt_that_contradicts_its_outcome_is_rejected() {
     let fixture = Fixture::spawn().await;
     let stop_id = fixture.insert_pickup(&fixture.route).await;
     fixture
-        .send(&fixture.route, &[fixture.upload_document(stop_id).await])
+        .send_operations(&fixture.route, &[fixture.upload_document(stop_id).await])
         .await;
 
     let operations = [
@@ -223,7 +225,9 @@ async fn another_drivers_rows_are_rejected_like_rows_that_do_not_exist() {
         ];
 
         assert_rejected(&fixture, &operations, "not_assigned").await;
-        let stale_results = fixture.send_at(&fixture.route, 0, &operations).await;
+        let stale_results = fixture
+            .send_at_revision(&fixture.route, 0, &operations)
+            .await;
 
         assert_eq!(stale_results, ["rejected:not_assigned"; 13]);
         assert_eq!(fixture.get_snapshot(&route).await, snapshot_before);
@@ -242,7 +246,7 @@ async fn an_insert_cannot_take_the_id_of_another_drivers_row() {
         build_close(other_stop_id, "partial"),
     );
     fixture
-        .send(&route, &[scan.clone(), extra.clone(), close.clone()])
+        .send_operations(&route, &[scan.clone(), extra.clone(), close.clone()])
         .await;
 
     let operations = [
@@ -264,7 +268,7 @@ async fn a_seat_of_another_vehicle_or_organization_is_rejected() {
     let (_, piece_id) = fixture.insert_pickup_with_piece().await;
     let other_seat_id = fixture.insert_seat(&fixture.route).await;
     fixture
-        .execute("UPDATE package_seat SET vehicle_id = 'VAN-2'", &[])
+        .execute_sql("UPDATE package_seat SET vehicle_id = 'VAN-2'", &[])
         .await;
     let foreign_seat_id = fixture
         .insert_seat(&fixture.create_foreign_route().await)
@@ -280,7 +284,7 @@ async fn an_item_that_the_database_refuses_does_not_fail_its_batch() {
     let fixture = Fixture::spawn().await;
     let (stop_id, piece_id) = fixture.insert_pickup_with_piece().await;
     fixture
-        .execute("ALTER TABLE scan_event ADD CHECK (method <> 'typed')", &[])
+        .execute_sql("ALTER TABLE scan_event ADD CHECK (method <> 'typed')", &[])
         .await;
     let operations = [
         build_arrival(stop_id),
@@ -288,7 +292,7 @@ async fn an_item_that_the_database_refuses_does_not_fail_its_batch() {
         build_close(stop_id, "partial"),
     ];
 
-    let results = fixture.send(&fixture.route, &operations).await;
+    let results = fixture.send_operations(&fixture.route, &operations).await;
 
     assert_eq!(results, ["applied", "rejected:invalid_item", "applied"]);
     assert_eq!(

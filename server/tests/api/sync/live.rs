@@ -55,7 +55,7 @@ async fn a_dispatch_update_arrives_with_its_row_and_only_for_its_driver() {
     let from_revision = fixture.get_revision(&fixture.route).await;
 
     fixture
-        .execute("UPDATE stop SET note = 'Gate 4'", &[])
+        .execute_sql("UPDATE stop SET note = 'Gate 4'", &[])
         .await;
 
     let snapshot = fixture.get_snapshot(&fixture.route).await;
@@ -76,7 +76,7 @@ async fn the_drivers_own_writes_arrive_with_their_rows_on_another_instance() {
     let mut socket = TestSocket::connect(&instance, &route.driver).await;
 
     fixture
-        .send(
+        .send_operations(
             route,
             &[
                 build_run_start(route.work_order_id, TIME),
@@ -108,7 +108,7 @@ async fn a_change_that_rows_cannot_describe_arrives_without_rows() {
     ];
 
     for sql in statements {
-        fixture.execute(sql, &[stop_id]).await;
+        fixture.execute_sql(sql, &[stop_id]).await;
         let expected =
             json!({"revision": fixture.get_revision(&fixture.route).await, "rows": null});
         assert_fields(&socket.receive_json().await, expected);
@@ -144,7 +144,7 @@ async fn another_drivers_pickup_reaches_the_driver_of_its_delivery() {
     let mut socket = connect(&fixture).await;
 
     fixture
-        .send(&other_route, &[build_close(pickup_id, "partial")])
+        .send_operations(&other_route, &[build_close(pickup_id, "partial")])
         .await;
 
     let expected = json!({"revision": fixture.get_revision(&fixture.route).await, "rows": null});
@@ -163,7 +163,7 @@ async fn changes_during_and_after_a_database_outage_arrive_on_the_same_socket() 
     fixture.app.wait_for_log("listener is disconnected").await;
 
     fixture
-        .execute("UPDATE stop SET note = 'During'", &[])
+        .execute_sql("UPDATE stop SET note = 'During'", &[])
         .await;
     socket.assert_idle().await;
     proxy.set_available(true);
@@ -172,7 +172,9 @@ async fn changes_during_and_after_a_database_outage_arrive_on_the_same_socket() 
         "During"
     );
 
-    fixture.execute("UPDATE stop SET note = 'After'", &[]).await;
+    fixture
+        .execute_sql("UPDATE stop SET note = 'After'", &[])
+        .await;
     assert_eq!(
         socket.receive_json().await["rows"]["stops"][0]["note"],
         "After"
@@ -203,7 +205,7 @@ async fn disabling_a_driver_closes_their_socket() {
     let mut socket = connect(&fixture).await;
 
     fixture
-        .execute("UPDATE driver SET active = false", &[])
+        .execute_sql("UPDATE driver SET active = false", &[])
         .await;
 
     assert_eq!(socket.receive_close_code().await, 4403);

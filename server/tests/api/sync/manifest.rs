@@ -68,7 +68,7 @@ async fn an_earlier_manifest_stays_for_a_day_after_its_last_stop_closes() {
         let route = fixture.insert_route(date).await;
         let close = build_close(fixture.insert_pickup(&route).await, "partial");
         fixture
-            .send(
+            .send_operations(
                 &route,
                 &[with_payload(close, json!({"closed_at": closed_at}))],
             )
@@ -84,7 +84,7 @@ async fn a_manifest_of_any_age_stays_while_its_run_is_in_progress() {
     let route = fixture.insert_route("2025-12-01").await;
 
     fixture
-        .send(&route, &[build_run_start(route.work_order_id, TIME)])
+        .send_operations(&route, &[build_run_start(route.work_order_id, TIME)])
         .await;
 
     assert_eq!(list_manifest_dates(&fixture).await, ["2025-12-01", TODAY]);
@@ -100,11 +100,13 @@ async fn an_old_manifest_leaves_once_it_has_no_run_in_progress() {
         let fixture = Fixture::spawn().await;
         let route = fixture.insert_route("2025-12-01").await;
         fixture
-            .send(&route, &[build_run_start(route.work_order_id, TIME)])
+            .send_operations(&route, &[build_run_start(route.work_order_id, TIME)])
             .await;
 
         let statement = format!("UPDATE work_order SET {change} WHERE id = $1");
-        fixture.execute(&statement, &[route.work_order_id]).await;
+        fixture
+            .execute_sql(&statement, &[route.work_order_id])
+            .await;
 
         assert_eq!(list_manifest_dates(&fixture).await, [TODAY], "{change}");
     }
@@ -122,7 +124,7 @@ async fn another_drivers_pickup_is_summarized_with_what_it_collected() {
         build_scan(pickup_id, piece_id),
         build_close(pickup_id, "partial"),
     ];
-    fixture.send(&fixture.route, &operations).await;
+    fixture.send_operations(&fixture.route, &operations).await;
 
     let snapshot = fixture.get_snapshot(&other_route).await;
     let expected = json!([{

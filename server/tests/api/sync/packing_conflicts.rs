@@ -9,7 +9,7 @@ async fn quantities_above_a_lowered_plan_are_an_applied_conflict() {
     let (order_id, line_id) = fixture.insert_packing_order(&fixture.route).await;
     let base_revision = fixture.get_revision(&fixture.route).await;
     fixture
-        .execute("UPDATE packing_line SET qty_expected = 2", &[])
+        .execute_sql("UPDATE packing_line SET qty_expected = 2", &[])
         .await;
 
     let operations = [
@@ -17,7 +17,7 @@ async fn quantities_above_a_lowered_plan_are_an_applied_conflict() {
         build_order_completion(order_id),
     ];
     let results = fixture
-        .send_at(&fixture.route, base_revision, &operations)
+        .send_at_revision(&fixture.route, base_revision, &operations)
         .await;
 
     assert_eq!(results, ["conflict:invalid_quantity", "applied"]);
@@ -34,7 +34,7 @@ async fn work_on_a_reassigned_packing_order_leaves_it_unchanged() {
     let base_revision = fixture.get_revision(&fixture.route).await;
     let other_route = fixture.create_other_route().await;
     fixture
-        .execute(
+        .execute_sql(
             "UPDATE packing_order SET driver_id = $1",
             &[other_route.driver.id],
         )
@@ -46,7 +46,7 @@ async fn work_on_a_reassigned_packing_order_leaves_it_unchanged() {
         build_order_completion(order_id),
     ];
     let results = fixture
-        .send_at(&fixture.route, base_revision, &operations)
+        .send_at_revision(&fixture.route, base_revision, &operations)
         .await;
 
     assert_eq!(results, ["conflict:reassigned"; 2]);

@@ -29,7 +29,7 @@ async fn a_signed_document_returns_in_the_snapshot_as_uploaded() {
         upload_signed_document(&fixture, fixture.insert_pickup(&fixture.route).await).await;
     let expected = with_payload(document.clone(), json!({"upload_state": "uploaded"}));
 
-    fixture.send(&fixture.route, &[document]).await;
+    fixture.send_operations(&fixture.route, &[document]).await;
 
     let snapshot = fixture.get_snapshot(&fixture.route).await;
     assert_eq!(snapshot["paperwork_docs"], json!([expected["payload"]]));
@@ -92,7 +92,7 @@ async fn a_document_has_at_most_30_pages() {
     };
 
     let results = fixture
-        .send(&fixture.route, &[with_pages(31), with_pages(30)])
+        .send_operations(&fixture.route, &[with_pages(31), with_pages(30)])
         .await;
 
     assert_eq!(results, ["rejected:limit_exceeded", "applied"]);
@@ -106,7 +106,7 @@ async fn a_document_that_lost_its_file_is_a_conflict_and_its_stop_still_complete
     let document = with_payload(build_document(stop_id, Uuid::nil()), failure);
 
     let results = fixture
-        .send(
+        .send_operations(
             &fixture.route,
             &[document, build_close(stop_id, "completed")],
         )
@@ -138,10 +138,10 @@ async fn a_stamped_signature_and_a_stored_pdf_cannot_change() {
         ]
     };
     fixture
-        .send(&fixture.route, &[document.clone(), close.clone()])
+        .send_operations(&fixture.route, &[document.clone(), close.clone()])
         .await;
     let first_results = fixture
-        .send(
+        .send_operations(
             &fixture.route,
             &build_pdf_updates(upload_pdf(&fixture).await),
         )
@@ -172,7 +172,7 @@ async fn a_refusal_replaces_the_pdf_and_keeps_the_previous_one_on_record() {
         build_pdf_update("paperwork_doc", document_id, refused_pdf_id),
     ];
 
-    let results = fixture.send(&fixture.route, &operations).await;
+    let results = fixture.send_operations(&fixture.route, &operations).await;
 
     assert_eq!(results, ["applied"; 5]);
     let expected =
@@ -188,11 +188,11 @@ async fn a_late_proof_of_delivery_at_a_refused_stop_is_stored_as_other() {
     let fixture = Fixture::spawn().await;
     let stop_id = fixture.insert_pickup(&fixture.route).await;
     fixture
-        .send(&fixture.route, &[build_close(stop_id, "refused")])
+        .send_operations(&fixture.route, &[build_close(stop_id, "refused")])
         .await;
 
     let results = fixture
-        .send(&fixture.route, &[fixture.upload_document(stop_id).await])
+        .send_operations(&fixture.route, &[fixture.upload_document(stop_id).await])
         .await;
 
     assert_eq!(results, ["applied"]);
@@ -212,7 +212,7 @@ async fn only_its_author_can_attach_a_pdf_after_a_reassignment() {
         )]
     };
     fixture
-        .send(&fixture.route, std::slice::from_ref(&document))
+        .send_operations(&fixture.route, std::slice::from_ref(&document))
         .await;
     let other_route = fixture.create_other_route().await;
     fixture.move_stop(stop_id, &other_route).await;
@@ -222,10 +222,10 @@ async fn only_its_author_can_attach_a_pdf_after_a_reassignment() {
         .await;
 
     let other_results = fixture
-        .send(&other_route, &build_attachment(other_pdf_id))
+        .send_operations(&other_route, &build_attachment(other_pdf_id))
         .await;
     let author_results = fixture
-        .send(
+        .send_operations(
             &fixture.route,
             &build_attachment(upload_pdf(&fixture).await),
         )

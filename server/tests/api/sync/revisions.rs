@@ -47,7 +47,7 @@ async fn every_change_to_a_snapshot_advances_its_revision() {
             fixture.get_snapshot(routes[0]).await,
             fixture.get_snapshot(routes[1]).await,
         ];
-        fixture.execute(&format!("UPDATE {update}"), &[]).await;
+        fixture.execute_sql(&format!("UPDATE {update}"), &[]).await;
         let after = [
             fixture.get_snapshot(routes[0]).await,
             fixture.get_snapshot(routes[1]).await,
@@ -71,7 +71,7 @@ async fn an_update_that_changes_no_value_keeps_the_revision() {
 
     for table in PLAN_TABLES {
         fixture
-            .execute(&format!("UPDATE {table} SET removed_at = NULL"), &[])
+            .execute_sql(&format!("UPDATE {table} SET removed_at = NULL"), &[])
             .await;
     }
 

@@ -40,7 +40,9 @@ async fn check_vector(fixture: &Fixture, vector: &Value) {
     }
     let snapshot_before = fixture.get_snapshot(route).await;
 
-    let results = fixture.send(route, &[vector["operation"].clone()]).await;
+    let results = fixture
+        .send_operations(route, &[vector["operation"].clone()])
+        .await;
 
     let snapshot = fixture.get_snapshot(route).await;
     if let Some(error_code) = vector["error_code"].as_str() {

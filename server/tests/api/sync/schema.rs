@@ -8,7 +8,7 @@ use super::operations::{build_arrival, build_close};
 
 async fn get_error(fixture: &Fixture, sql: &str, ids: &[Uuid]) -> String {
     fixture
-        .try_execute(sql, ids)
+        .try_execute_sql(sql, ids)
         .await
         .expect_err(sql)
         .to_string()
@@ -43,7 +43,7 @@ async fn inserts_of_only_the_documented_columns_work() {
 
     for insert in inserts {
         fixture
-            .execute(&format!("INSERT INTO {insert}"), &ids)
+            .execute_sql(&format!("INSERT INTO {insert}"), &ids)
             .await;
     }
 
@@ -67,7 +67,7 @@ async fn a_delivery_is_held_even_if_its_row_precedes_its_pickups() {
 
     let sql = "INSERT INTO stop (id, work_order_id, seq, kind, address, linked_pickup_stop_id)
                VALUES ($1, $3, 2, 'delivery', 'B', $2), ($2, $3, 1, 'pickup', 'A', NULL)";
-    fixture.execute(sql, &ids).await;
+    fixture.execute_sql(sql, &ids).await;
 
     assert_eq!(get_status(&fixture, ids[0]).await, "held");
 }
@@ -78,16 +78,16 @@ async fn only_changing_the_link_releases_a_delivery_behind_an_open_pickup() {
     let pickup_id = fixture.insert_pickup(&fixture.route).await;
     let delivery_id = fixture.insert_delivery(&fixture.route, pickup_id).await;
     fixture
-        .send(&fixture.route, &[build_arrival(delivery_id)])
+        .send_operations(&fixture.route, &[build_arrival(delivery_id)])
         .await;
 
     fixture
-        .execute("UPDATE stop SET status = 'pending'", &[])
+        .execute_sql("UPDATE stop SET status = 'pending'", &[])
         .await;
     assert_eq!(get_status(&fixture, delivery_id).await, "held");
 
     fixture
-        .execute("UPDATE stop SET linked_pickup_stop_id = NULL", &[])
+        .execute_sql("UPDATE stop SET linked_pickup_stop_id = NULL", &[])
         .await;
     assert_eq!(get_status(&fixture, delivery_id).await, "arrived");
 }
@@ -99,7 +99,7 @@ async fn a_delivery_is_held_while_its_collected_pickup_or_an_ancestor_is_removed
     let pickup_id = fixture.insert_pickup(&route).await;
     let delivery_id = fixture.insert_delivery(&fixture.route, pickup_id).await;
     fixture
-        .send(&route, &[build_close(pickup_id, "partial")])
+        .send_operations(&route, &[build_close(pickup_id, "partial")])
         .await;
 
     for (table, id) in [
@@ -111,7 +111,7 @@ async fn a_delivery_is_held_while_its_collected_pickup_or_an_ancestor_is_removed
         assert_eq!(get_status(&fixture, delivery_id).await, "held", "{table}");
 
         fixture
-            .execute(&format!("UPDATE {table} SET removed_at = NULL"), &[])
+            .execute_sql(&format!("UPDATE {table} SET removed_at = NULL"), &[])
             .await;
         assert_eq!(
             get_status(&fixture, delivery_id).await,
@@ -144,7 +144,7 @@ async fn sql_that_would_corrupt_a_stop_is_refused() {
     let pickup_id = fixture.insert_pickup(&fixture.route).await;
     let delivery_id = fixture.insert_delivery(&fixture.route, pickup_id).await;
     fixture
-        .send(&fixture.route, &[build_close(pickup_id, "refused")])
+        .send_operations(&fixture.route, &[build_close(pickup_id, "refused")])
         .await;
     let cases = [
         (

@@ -32,7 +32,7 @@ async fn complete_stop_offline(fixture: &Fixture) -> OfflineStop {
 
 async fn send_offline_work(fixture: &Fixture, offline: &OfflineStop) -> Vec<String> {
     fixture
-        .send_at(&fixture.route, offline.base_revision, &offline.operations)
+        .send_at_revision(&fixture.route, offline.base_revision, &offline.operations)
         .await
 }
 
@@ -132,7 +132,7 @@ async fn the_receipt_pdf_of_a_close_that_was_not_applied_is_a_conflict_too() {
         .await;
 
     let results = fixture
-        .send(
+        .send_operations(
             &fixture.route,
             &[build_pdf_update("piece_receipt", receipt_id, pdf_id)],
         )
@@ -178,7 +178,7 @@ async fn the_scan_of_a_piece_that_dispatch_moved_is_a_conflict() {
         .insert_pickup(&fixture.create_other_route().await)
         .await;
     fixture
-        .execute("UPDATE piece SET stop_id = $1", &[other_stop_id])
+        .execute_sql("UPDATE piece SET stop_id = $1", &[other_stop_id])
         .await;
 
     assert_eq!(
@@ -197,7 +197,7 @@ async fn closing_a_stop_at_its_previous_address_is_an_applied_conflict() {
     let fixture = Fixture::spawn().await;
     let offline = complete_stop_offline(&fixture).await;
     fixture
-        .execute("UPDATE stop SET address = '9 New St'", &[])
+        .execute_sql("UPDATE stop SET address = '9 New St'", &[])
         .await;
 
     assert_eq!(
@@ -214,7 +214,7 @@ async fn a_plan_change_that_breaks_no_rule_is_no_conflict_and_both_writes_apply(
     let fixture = Fixture::spawn().await;
     let offline = complete_stop_offline(&fixture).await;
     fixture
-        .execute("UPDATE stop SET note = 'Gate 4', seq = 7", &[])
+        .execute_sql("UPDATE stop SET note = 'Gate 4', seq = 7", &[])
         .await;
 
     assert_eq!(send_offline_work(&fixture, &offline).await, ["applied"; 3]);
@@ -229,14 +229,14 @@ async fn the_drivers_own_writes_do_not_count_as_plan_changes() {
     let offline = complete_stop_offline(&fixture).await;
     let stop_id = offline.stop_id;
     fixture
-        .send(
+        .send_operations(
             &fixture.route,
             &[build_arrival(stop_id), build_extra_piece(stop_id)],
         )
         .await;
 
     let results = fixture
-        .send_at(
+        .send_at_revision(
             &fixture.route,
             offline.base_revision,
             &offline.operations[2..],
@@ -258,7 +258,9 @@ async fn a_delivery_is_closed_when_its_pickup_was_reassigned() {
         .await;
 
     let closes = [pickup_id, delivery_id].map(|id| build_close(id, "partial"));
-    let results = fixture.send_at(route, base_revision, &closes).await;
+    let results = fixture
+        .send_at_revision(route, base_revision, &closes)
+        .await;
 
     assert_eq!(results, ["conflict:reassigned", "conflict:stop_held"]);
     assert_eq!(
@@ -276,7 +278,7 @@ async fn the_first_close_wins_and_a_second_is_a_conflict() {
         build_close(stop_id, "refused"),
         build_close(stop_id, "partial"),
     ];
-    let results = fixture.send(&fixture.route, &closes).await;
+    let results = fixture.send_operations(&fixture.route, &closes).await;
 
     assert_eq!(results, ["applied", "conflict:already_closed"]);
     assert_eq!(fixture.get_row("stop", stop_id).await["status"], "refused");
@@ -292,7 +294,7 @@ async fn a_seat_that_dispatch_removed_is_a_conflict() {
     fixture.remove_row("package_seat", seat_id).await;
 
     let results = fixture
-        .send_at(
+        .send_at_revision(
             &fixture.route,
             base_revision,
             &[build_seat_update(piece_id, seat_id)],

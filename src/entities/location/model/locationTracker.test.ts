@@ -25,13 +25,26 @@ function listPingSeconds({server}: StubbedPhone) {
   );
 }
 
-test('pings every 60 s while still, once for 250 m, and never after the run', async () => {
+test('pings every 60 s while still', async () => {
   const phone = await startRunningPhone();
   await phone.advanceSeconds(190);
+  expect(listPingSeconds(phone)).toEqual([60, 120, 180]);
+});
+
+test('pings once for a move of 250 m', async () => {
+  const phone = await startRunningPhone();
+  await phone.advanceSeconds(10);
   phone.platform.location.setPosition(NORTH_250_METERS);
+  await phone.advanceSeconds(20);
+  expect(listPingSeconds(phone)).toEqual([10]);
+});
+
+test('stops pinging when the run ends', async () => {
+  const phone = await startRunningPhone();
+  await phone.advanceSeconds(70);
   await phone.getCore().work.commit(endRun('work-order'));
   await phone.advanceSeconds(200);
-  expect(listPingSeconds(phone)).toEqual([60, 120, 180, 190]);
+  expect(listPingSeconds(phone)).toEqual([60]);
 });
 
 test('queues pings offline, across a restart, and sends them in one batch', async () => {

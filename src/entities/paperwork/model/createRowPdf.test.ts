@@ -12,7 +12,6 @@ import {testFontSource} from '../../../../dev/testing/pdfFixtures';
 import {extractPdfPages} from '../../../../dev/testing/poppler';
 import {createRowPdf} from './createRowPdf';
 
-jest.setTimeout(30_000);
 afterEach(() => i18n.changeLanguage('en'));
 
 const buildLine = (overrides = {}) => ({

@@ -38,13 +38,17 @@ function scanCodes(initialState, rawCodes) {
 const countStopPieces = state => countPieces(listPieces(state, 'stop'));
 
 describe('scanPiece', () => {
-  test('a UPC-A label is one piece at 12 and at 13 digits, and leading zeros matter elsewhere', () => {
-    const {results} = scanCodes(buildPickupState(['036000291452', '00123']), [
+  test('a UPC-A label is one piece at 12 and at 13 digits', () => {
+    const {results} = scanCodes(buildPickupState(['036000291452']), [
       '0036000291452',
       '036000291452',
-      '123',
     ]);
-    expect(results).toEqual(['accepted', 'duplicate', 'unknown']);
+    expect(results).toEqual(['accepted', 'duplicate']);
+  });
+
+  test('leading zeros matter outside a GS1 code', () => {
+    const {results} = scanCodes(buildPickupState(['00123']), ['123']);
+    expect(results).toEqual(['unknown']);
   });
 
   test('a GS1 read is accepted as the SSCC inside it', () => {
