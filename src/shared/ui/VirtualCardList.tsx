@@ -1,5 +1,5 @@
-import {FlashList} from '@shopify/flash-list';
-import type {ReactElement, ReactNode} from 'react';
+import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
+import {useCallback, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '@/shared/theme';
 import {CardRow} from './Card';
@@ -24,15 +24,20 @@ export function VirtualCardList<Item>({
   header,
   footer,
 }: VirtualCardListProps<Item>) {
+  const renderItem = useCallback(
+    ({item, index}: ListRenderItemInfo<Item>) => (
+      <CardRow isFirst={index === 0} isLast={index === items.length - 1}>
+        {renderRow(item)}
+      </CardRow>
+    ),
+    [items.length, renderRow],
+  );
+
   return (
     <FlashList
       data={items}
       keyExtractor={getKey}
-      renderItem={({item, index}) => (
-        <CardRow isFirst={index === 0} isLast={index === items.length - 1}>
-          {renderRow(item)}
-        </CardRow>
-      )}
+      renderItem={renderItem}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListFooterComponent={
         footer ? <View style={styles.footer}>{footer}</View> : null

@@ -1,3 +1,5 @@
+import {useCallback, useDeferredValue, useMemo} from 'react';
+import type {StopPiece} from '@/entities/piece/model/stopPieces';
 import {normalizeBarcode} from '@/entities/scan/model/normalizeBarcode';
 import {ScanPanel} from '@/entities/scan/ui/ScanPanel';
 import {joinDetails} from '@/shared/format';
@@ -25,7 +27,19 @@ export function ScanStep({
   const {stop, pieces, expectedCount, scannedCount, missingCount, extraCount} =
     flow.progress;
   const scanning = usePieceScanning(stop.id, flow.advanceAfterLastScan);
-  const {extraCode, undoPiece} = scanning;
+  const {extraCode, undoPiece, setUndoPiece} = scanning;
+  // A scan reorders the rows. That layout follows the result, so that it does not delay it.
+  const listedPieces = useDeferredValue(pieces);
+  const sortedPieces = useMemo(
+    () => sortForScanning(listedPieces),
+    [listedPieces],
+  );
+  const renderPiece = useCallback(
+    (stopPiece: StopPiece) => (
+      <ScanPieceRow {...stopPiece} onUndo={setUndoPiece} />
+    ),
+    [setUndoPiece],
+  );
 
   return (
     <Screen
@@ -39,11 +53,9 @@ export function ScanStep({
         />
       }>
       <VirtualCardList
-        items={sortForScanning(pieces)}
+        items={sortedPieces}
         getKey={({piece}) => piece.id}
-        renderRow={stopPiece => (
-          <ScanPieceRow {...stopPiece} onUndo={scanning.setUndoPiece} />
-        )}
+        renderRow={renderPiece}
         header={
           <>
             <ScanPanel
@@ -76,7 +88,7 @@ export function ScanStep({
       {undoPiece && (
         <ConfirmSheet
           isOpen
-          onClose={() => scanning.setUndoPiece(null)}
+          onClose={() => setUndoPiece(null)}
           icon="undo-variant"
           title={t('undo.title', {code: normalizeBarcode(undoPiece.barcode)})}
           description={t(undoPiece.expected ? 'undo.expected' : 'undo.extra')}
