@@ -1,6 +1,10 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {findPdfRow, getRowTargetId} from '@/entities/paperwork/model/pdfJobs';
+import {
+  canCreatePdf,
+  findPdfRow,
+  getRowTargetId,
+} from '@/entities/paperwork/model/pdfJobs';
 import {usePdfWorkerState} from '@/entities/paperwork/model/PdfWorkerContext';
 import {getTargetName} from '@/entities/paperwork/model/target';
 import {ConversionProgress} from '@/entities/paperwork/ui/ConversionProgress';
@@ -37,6 +41,10 @@ export function PdfViewerScreen({navigation, route}: ScreenProps<'PdfViewer'>) {
   const {value: file, hasFailed, retryLoad} = usePdfFile(rowId);
   const [hasDisplayFailed, setHasDisplayFailed] = useState(false);
   const isGenerated = row?.pdf_path !== null;
+  const isConvertible = useWork(state => row && canCreatePdf(state, row));
+  const missingPdfKey = isConvertible
+    ? 'viewer.conversionFailed'
+    : 'viewer.madeElsewhere';
   const header = (
     <Header
       title={targetName ?? t('viewer.title')}
@@ -52,9 +60,7 @@ export function PdfViewerScreen({navigation, route}: ScreenProps<'PdfViewer'>) {
           icon="file-alert-outline"
           tone="danger"
           title={t('viewer.failedTitle')}
-          description={t(
-            isGenerated ? 'viewer.downloadFailed' : 'viewer.conversionFailed',
-          )}
+          description={t(isGenerated ? 'viewer.downloadFailed' : missingPdfKey)}
           action={{label: t('common:retry'), onPress: retryLoad}}
         />
       </Screen>

@@ -111,6 +111,8 @@ export const paperwork = {
     failedTitle: "Couldn't open the PDF",
     conversionFailed:
       'Nothing is lost. Free up space on the phone and try again.',
+    madeElsewhere:
+      "The phone that recorded this hasn't sent its PDF yet. Ask your dispatcher.",
     downloadFailed: "It isn't on this phone. Connect to download it.",
     displayFailed: "The PDF can't be shown here, but you can still share it.",
   },

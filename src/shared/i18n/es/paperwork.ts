@@ -115,6 +115,8 @@ export const paperwork: typeof english = {
     conversionFailed:
       'No se perdió nada. Libera espacio en el teléfono e inténtalo de nuevo.',
     downloadFailed: 'No está en este teléfono. Conéctate para descargarlo.',
+    madeElsewhere:
+      'El teléfono que lo registró aún no ha subido su PDF. Consulta a despacho.',
     displayFailed: 'El PDF no se puede mostrar aquí, pero puedes compartirlo.',
   },
 };

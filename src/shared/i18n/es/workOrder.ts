@@ -35,9 +35,9 @@ export const workOrder: typeof english = {
     openStops_other:
       'Quedan {{count}} paradas abiertas. Seguirán abiertas y podrás reanudar el recorrido.',
     pendingUploads_one:
-      'Hay {{count}} envío pendiente. Después del recorrido, abre Runsheet donde tengas señal para enviarlo.',
+      'Hay {{count}} registro por subir. Después del recorrido, abre Runsheet donde tengas señal para subirlo.',
     pendingUploads_other:
-      'Hay {{count}} envíos pendientes. Después del recorrido, abre Runsheet donde tengas señal para enviarlos.',
+      'Hay {{count}} registros por subir. Después del recorrido, abre Runsheet donde tengas señal para subirlos.',
     runTime: 'Duración',
     runTimeValue: '{{elapsed}} de {{planned}} previstas',
     completed: 'Paradas completadas',
