@@ -13,6 +13,8 @@ interface StopMarkerProps {
   /** How many more stops are at this position. */
   otherCount: number;
   isSelected: boolean;
+  /** Only the number, for a crowded map. */
+  isCompact: boolean;
 }
 
 /** A pickup is square and a delivery round. A pending stop has its kind's icon, any other its status's. */
@@ -20,6 +22,7 @@ export const StopMarker = memo(function StopMarker({
   stop,
   otherCount,
   isSelected,
+  isCompact,
 }: StopMarkerProps) {
   const {colors} = useTheme();
   const {icon, tone} =
@@ -33,6 +36,7 @@ export const StopMarker = memo(function StopMarker({
       <View
         style={[
           styles.marker,
+          isCompact && styles.compact,
           stop.kind === 'pickup' && styles.pickup,
           {
             borderColor: colors[tone],
@@ -40,11 +44,12 @@ export const StopMarker = memo(function StopMarker({
               colors[isSelected ? tone : (`${tone}Tint` as const)],
           },
         ]}>
-        <Icon name={icon} size={16} color={foreground} />
+        {!isCompact && <Icon name={icon} size={16} color={foreground} />}
         <Text
           variant="detailStrong"
           color={foreground}
-          maxFontSizeMultiplier={1.3}>
+          maxFontSizeMultiplier={isCompact ? 1 : 1.3}
+          style={isCompact && styles.compactText}>
           {otherCount > 0 ? `${stop.seq} +${otherCount}` : stop.seq}
         </Text>
       </View>
@@ -69,5 +74,14 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radii.pill,
   },
+  compact: {
+    justifyContent: 'center',
+    minWidth: 22,
+    paddingLeft: 1,
+    paddingRight: 1,
+    paddingVertical: 2,
+    borderWidth: 1,
+  },
+  compactText: {fontSize: 11, lineHeight: 16},
   pickup: {borderRadius: 6},
 });

@@ -12,6 +12,9 @@ import {
 } from '../model/stopGroups';
 import {StopMarker} from './StopMarker';
 
+/** More full-size markers than this cover each other on a phone's screen. */
+const MAX_FULL_SIZE_MARKERS = 30;
+
 /** The map's markers and its selection, which starts at `initialStopId`. */
 export function useStopMarkers(
   workOrderId: string,
@@ -48,6 +51,7 @@ export function useStopMarkers(
               stop={stop}
               otherCount={otherCount}
               isSelected={isSelected}
+              isCompact={!isSelected && groups.length > MAX_FULL_SIZE_MARKERS}
             />
           ),
         };
