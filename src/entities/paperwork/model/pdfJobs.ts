@@ -1,6 +1,7 @@
 import {createDocumentInsert, type Action} from '@/entities/work/model/action';
 import {
   findReceipt,
+  hasTarget,
   isDraft,
   isTargetOpen,
   listDocuments,
@@ -50,18 +51,13 @@ export function canCreatePdf(state: WorkState, row: PdfRow): boolean {
   );
 }
 
-function hasTarget(state: WorkState, row: PdfRow): boolean {
-  const targetId = getRowTargetId(row);
-  return state.stops.has(targetId) || state.packingOrders.has(targetId);
-}
-
 /** Lists the rows without a PDF whose stop or order is in `previous` and not in `next`. */
 export function listDepartedRows(
   previous: WorkState,
   next: WorkState,
 ): PdfRow[] {
   return [...previous.documents.values(), ...previous.receipts.values()].filter(
-    row => canCreatePdf(previous, row) && !hasTarget(next, row),
+    row => canCreatePdf(previous, row) && !hasTarget(next, getRowTargetId(row)),
   );
 }
 
@@ -124,7 +120,7 @@ export function attachPdf(
   fileId: string,
 ): Action {
   return state => {
-    if (!hasTarget(state, sourceRow)) {
+    if (!hasTarget(state, getRowTargetId(sourceRow))) {
       return {operations: [createPdfUpdate(sourceState, sourceRow, fileId)]};
     }
     const row = findPdfRow(state, sourceRow.id);

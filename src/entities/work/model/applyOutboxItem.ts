@@ -11,7 +11,7 @@ import type {
   StopUpdate,
   WorkOrderUpdate,
 } from '@/shared/api/types';
-import {isDraft, isStopClosed, isTargetOpen} from './selectors';
+import {hasTarget, isDraft, isStopClosed, isTargetOpen} from './selectors';
 import {
   addToIndex,
   type MutableWorkState,
@@ -225,10 +225,11 @@ function updatePackingOrder(
 
 function insertDocument(state: MutableWorkState, document: PaperworkDoc) {
   const targetId = getDocumentTargetId(document);
-  const hasTarget =
-    state.stops.has(targetId) || state.packingOrders.has(targetId);
   const storedDocument = state.documents.get(document.id);
-  if (!hasTarget || (storedDocument && !isDraft(storedDocument))) {
+  if (
+    !hasTarget(state, targetId) ||
+    (storedDocument && !isDraft(storedDocument))
+  ) {
     return;
   }
   const isRefused = state.stops.get(targetId)?.status === 'refused';

@@ -79,6 +79,11 @@ export function isStopClosed({status}: {status: StopStatus}): boolean {
   return status === 'completed' || status === 'partial' || status === 'refused';
 }
 
+/** True when the stop or packing order `targetId` is in `state`, open or closed. */
+export function hasTarget(state: WorkState, targetId: string): boolean {
+  return state.stops.has(targetId) || state.packingOrders.has(targetId);
+}
+
 /** False for a closed stop, a completed packing order, and a target outside the state. */
 export function isTargetOpen(state: WorkState, targetId: string): boolean {
   const stop = state.stops.get(targetId);

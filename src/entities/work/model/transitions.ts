@@ -1,5 +1,8 @@
 import {v4 as createUuid} from 'uuid';
-import type {OutboxEntry} from '@/entities/outbox/model/outboxEntry';
+import {
+  isRejected,
+  type OutboxEntry,
+} from '@/entities/outbox/model/outboxEntry';
 import {
   buildEntryDelete,
   buildEntryInsert,
@@ -42,7 +45,7 @@ export function deriveWork({
   drafts,
 }: StoredWork): WorkState {
   const overlay = entries
-    .filter(entry => entry.status !== 'rejected')
+    .filter(entry => !isRejected(entry))
     .map(entry => entry.item);
   return produce(applyOutboxItems(serverState, overlay), work => {
     drafts.forEach(draft => putDocument(work, draft));
@@ -200,8 +203,7 @@ export function recordEntryUpdates(
     state.serverState,
   );
   const hasOverlayChanged =
-    statements.length > 0 ||
-    updatedEntries.some(entry => entry.status === 'rejected');
+    statements.length > 0 || updatedEntries.some(isRejected);
   return {
     state: hasOverlayChanged
       ? rebuildState(state, {entries})
@@ -221,7 +223,7 @@ export function recordRetry(
   subjectId: string | undefined,
 ): Transition {
   const isRetried = (entry: OutboxEntry) =>
-    entry.status === 'rejected' && entry.subject?.id === subjectId;
+    isRejected(entry) && entry.subject?.id === subjectId;
   const rejectedEntries = state.entries.filter(isRetried);
   const newEntries = rejectedEntries
     .filter(entry => !isMissingPdf(entry))
